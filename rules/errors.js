@@ -1,0 +1,81 @@
+/** Every refusal: its HTTP status and its message for scripts. The app translates by code. */
+export const ERRORS = {
+  invalid: [400, 'Some fields need attention.'],
+  bad_request: [400, 'The request could not be read.'],
+  file_empty: [400, 'The file is empty. Attach a PDF, JPEG or PNG.'],
+  no_session: [401, 'Your session has ended. Sign in again.'],
+  wrong_credentials: [401, 'Wrong username or password.'],
+  wrong_activation: [401, 'The activation code is wrong, used or expired.'],
+  account_disabled: [403, 'This account is disabled. Contact your administrator.'],
+  no_unit: [403, 'Account not yet assigned to a work unit'],
+  no_access: [403, 'You do not have access to this letter.'],
+  not_allowed: [403, 'Your role does not allow this.'],
+  https_required: [403, 'This server answers over HTTPS only.'],
+  not_found: [404, 'There is no such thing here.'],
+  wrong_state: [409, 'The letter has moved on, so this can no longer be done.'],
+  stale_version: [409, 'The letter has changed since you opened it.'],
+  uploads_unfinished: [409, 'Finish or remove the unfinished uploads first.'],
+  key_reused: [409, 'This Idempotency-Key was used for another call.'],
+  number_taken: [
+    409,
+    'The next number already belongs to a letter. Ask an administrator to raise it.',
+  ],
+  too_many_files: [409, 'A letter holds at most 10 attachments.'],
+  too_large: [413, 'The request is too large.'],
+  file_too_large: [413, 'The file is larger than 20 MB.'],
+  file_type: [415, 'This kind of file is not accepted. Attach a PDF, JPEG or PNG.'],
+  body_type: [415, 'The request has the wrong Content-Type.'],
+  too_many_attempts: [429, 'Too many failed attempts. Try again in ten minutes.'],
+  too_many_calls: [429, 'Too many requests. Try again in a minute.'],
+  server_fault: [500, 'Something went wrong on the server. Try again.'],
+  unavailable: [503, 'The server cannot reach its database. Try again shortly.'],
+  disk_full: [507, 'The server has no room for the file. The letter is saved.'],
+};
+
+/** What can be wrong with one field. A fault with a limit travels as `code:limit`. */
+export const FIELD_ERRORS = {
+  required: 'is required',
+  malformed: 'is not valid',
+  too_long: 'is longer than {limit} characters',
+  too_short: 'is shorter than {limit} characters',
+  too_many: 'holds more than {limit} items',
+  too_low: 'is below {limit}',
+  too_high: 'is above {limit}',
+  unknown: 'names something that does not exist or is not active',
+  taken: 'is already in use',
+  bad_date: 'is not a real date in the form YYYY-MM-DD',
+  future_date: 'cannot be in the future',
+  past_date: 'must be today or later',
+  before_letter_date: 'cannot be before the letter date',
+  before_start: 'cannot be before the first day',
+  recipient_required: 'needs at least one recipient',
+  note_required: 'Note required',
+};
+
+export function readFault(fault) {
+  const [code, limit] = fault.split(':');
+  return { code, limit };
+}
+
+function describeFault([field, fault]) {
+  const { code, limit } = readFault(fault);
+  const text = FIELD_ERRORS[code].replace('{limit}', limit);
+  const isSentence = /^[A-Z]/.test(text);
+  return isSentence ? text : `${field} ${text}`;
+}
+
+/** A "no" that the caller is meant to read. `details` holds values for the app's own wording. */
+export class Refusal extends Error {
+  constructor(code, { fields, message, details } = {}) {
+    const [status, standard] = ERRORS[code];
+    super(message ?? (fields ? Object.entries(fields).map(describeFault).join('; ') : standard));
+    Object.assign(this, { status, code, fields, details });
+  }
+
+  toJSON() {
+    const { code, message, fields, details } = this;
+    return { code, message, fields, details };
+  }
+}
+
+export const invalid = (fields) => new Refusal('invalid', { fields });

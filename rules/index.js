@@ -1,0 +1,13 @@
+export * from './actions.js';
+export * from './dates.js';
+export * from './errors.js';
+export * from './files.js';
+export * from './limits.js';
+export * from './numbers.js';
+export * as field from './schemas/fields.js';
+export { isId } from './schemas/fields.js';
+export * from './schemas/letters.js';
+export * from './schemas/lists.js';
+export * from './schemas/parse.js';
+export * from './text.js';
+export * from './vocabulary.js';
