@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const ROOT = path.join(__dirname, '..');
+
+/** Metro's settings for the Expo project in `projectFolder`, whose entry renders the root's App. */
+module.exports = function metroConfig(projectFolder) {
+  const config = getDefaultConfig(projectFolder);
+  // Expo watches only the workspaces, and the app's source lies above them.
+  config.watchFolders = [ROOT];
+  return withNativeWind(config, {
+    input: path.join(ROOT, 'global.css'),
+    // NativeWind's own rem is 14 on a phone, and a browser's is 16.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

@@ -1,0 +1,7 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
+/** The phone's own lock: a fingerprint, a face, or its PIN, pattern or passcode. */
+export const owner = {
+  canConfirm: async () => (await getEnrolledLevelAsync()) > SecurityLevel.NONE,
+  confirm: async (prompt) => (await authenticateAsync({ promptMessage: prompt })).success,
+};
