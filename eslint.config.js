@@ -37,6 +37,7 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   { files: ['{dev,test,bench}/**/*.{js,jsx}'], languageOptions: { globals: globals.browser } },
+  { files: ['src/features/Viewer/page/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['test/native/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
   {
     files: ['App.js', 'i18n.js', 'src/**/*.{js,jsx}'],

@@ -1,11 +1,13 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const buildViewerPage = require('./build-viewer-page');
 
 const ROOT = path.join(__dirname, '..');
 
 /** Metro's settings for the Expo project in `projectFolder`, whose entry renders the root's App. */
 module.exports = function metroConfig(projectFolder) {
+  buildViewerPage();
   const config = getDefaultConfig(projectFolder);
   // Expo watches only the workspaces, and the app's source lies above them.
   config.watchFolders = [ROOT];
