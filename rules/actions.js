@@ -7,10 +7,10 @@ const anyone = () => true;
 const isHead = (user) => user.role === 'head';
 const isClerk = (user) => user.role === 'clerk';
 const isAuthor = (user, letter) => letter.created_by === user.id;
-const isRegistered = (letter) => letter.direction === 'incoming_external';
+export const isRegistered = (letter) => letter.direction === 'incoming_external';
 const isEditable = (letter) => ['draft', 'returned'].includes(letter.state);
 const isAwaiting = (letter) => letter.state === 'awaiting_approval';
-const isCorrectable = (letter) => isRegistered(letter) && letter.state === 'sent';
+const isCorrectable = (letter) => isRegistered(letter) && letter.own && letter.state === 'sent';
 const isInInbox = (letter) => letter.incoming && letter.state === 'sent';
 const takesFiles = (letter) => isEditable(letter) || isCorrectable(letter);
 

@@ -39,3 +39,9 @@ export function faultsOf(schema, values, context) {
     return error.fields;
   }
 }
+
+/** A stored record with some fields changed, checked as a whole. */
+export function parseChanges(schema, record, changes, context) {
+  if (!isRecord(changes ?? {})) throw new Refusal('bad_request');
+  return parse(schema, { ...record, ...changes }, context);
+}

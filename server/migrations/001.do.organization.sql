@@ -39,6 +39,7 @@ create table users (
   created_at timestamptz not null default now()
 );
 create unique index users_username on users (lower(username));
+create index users_name on users (lower(full_name), id);
 create index users_unit on users (unit_id);
 
 -- One row for each signed-in device. Tokens are stored as their SHA-256.
@@ -88,6 +89,7 @@ create table archive_categories (
   active boolean not null default true
 );
 create unique index archive_categories_code on archive_categories (lower(code));
+create index archive_categories_retention on archive_categories (retention_years);
 
 create function refuse_change() returns trigger language plpgsql as $$
 begin

@@ -216,6 +216,17 @@ create table attachments (
 create index attachments_letter on attachments (letter_id);
 create index attachments_file on attachments (sha256);
 
+-- Files that a draft has let go of, to be removed from the disk unless another letter holds them.
+create table released_files (sha256 text not null);
+
+create function release_file() returns trigger language plpgsql as $$
+begin
+  insert into released_files values (old.sha256);
+  return null;
+end $$;
+create trigger release_file after delete on attachments for each row
+  when (old.sha256 is not null) execute function release_file();
+
 create function refuse_if_sent() returns trigger language plpgsql as $$
 begin
   if exists (select from letters where id in (old.letter_id, new.letter_id)

@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { buildApp } from '../app.js';
+import { openDatabase } from '../database/database.js';
+import { migrate } from '../database/migrate.js';
+import { openMailer } from '../features/admin/mailer.js';
+import { openFileStore } from '../features/attachments/file-store.js';
+import { readSettings } from '../settings.js';
+import { OperatorError } from './operator-error.js';
+
+async function readCertificate({ TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }) {
+  if (TLS_CERT_FILE && TLS_KEY_FILE) {
+    return { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
+  }
+  if (TRUST_PROXY && !TLS_CERT_FILE && !TLS_KEY_FILE) return undefined;
+  throw new OperatorError(
+    'Warkat serves over HTTPS only. Set both TLS_CERT_FILE and TLS_KEY_FILE, or set TRUST_PROXY to the address of a proxy that ends TLS.',
+  );
+}
+
+export async function run(_args, env) {
+  const settings = readSettings(env);
+  const tls = await readCertificate(settings);
+  const stopAsked = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const database = openDatabase(settings.DATABASE_URL);
+  await migrate(database);
+  const app = await buildApp({
+    database,
+    files: await openFileStore(settings.FILES_DIR),
+    mailer: settings.SMTP_URL && openMailer(settings),
+    timeZone: settings.TIME_ZONE,
+    trustProxy: settings.TRUST_PROXY,
+    callsPerMinute: settings.CALLS_PER_MINUTE,
+    tls,
+  });
+  console.log(
+    `Warkat is serving at ${await app.listen({ host: settings.HOST, port: settings.PORT })}`,
+  );
+  await stopAsked;
+  await app.close();
+  await database.close();
+}

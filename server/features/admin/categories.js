@@ -1,0 +1,30 @@
+import { categorySchema } from '@warkat/rules';
+import {
+  pageLimit,
+  readCursor,
+  readPage,
+  textFromCursor,
+  textToCursor,
+} from '../../database/paging.js';
+import { allOf, sql } from '../../database/sql.js';
+import { hasWords } from './records.js';
+
+export const CATEGORY = {
+  kind: 'category',
+  table: 'archive_categories',
+  schema: categorySchema,
+  select: sql`select r.* from archive_categories r`,
+  logged: ['code', 'name', 'retention_years', 'active'],
+};
+
+export function listCategories(db, { q, cursor }, { activeOnly } = {}) {
+  const wanted = allOf(
+    activeOnly && sql`active`,
+    hasWords(sql`code || ' ' || name`, q),
+    cursor && sql`lower(code) > ${textFromCursor(readCursor(cursor, /^([0-9a-f]+)$/)[0])}`,
+  );
+  return readPage(
+    db,
+    sql`select *, ${textToCursor(sql`lower(code)`)} as cursor from archive_categories where ${wanted} order by lower(code) ${pageLimit}`,
+  );
+}

@@ -1,0 +1,57 @@
+import { numberCursor, pageLimit, readPage } from '../../database/paging.js';
+import { allOf, insertRow, sql } from '../../database/sql.js';
+import { signalAccounts } from '../live/signals.js';
+
+/** `{ field: { from, to } }` for the fields that differ. */
+export const differences = (fields, before, after) =>
+  Object.fromEntries(
+    fields
+      .map((name) => [name, { from: before?.[name] ?? null, to: after?.[name] ?? null }])
+      .filter(([, { from, to }]) => JSON.stringify(from) !== JSON.stringify(to)),
+  );
+
+/** Writes one entry of the admin log. The heads of `units` read it, and are shown its `flag`. */
+export function writeLog(
+  { db, user, now },
+  { action, kind, target, changes = {}, units = [], flag = null },
+) {
+  const unitIds = [...new Set(units.filter(Boolean))];
+  const entry = insertRow('admin_log', {
+    at: now,
+    actor_id: user?.id ?? null,
+    actor_name: user?.full_name ?? null,
+    action,
+    target_kind: kind,
+    target_id: target?.id ?? null,
+    target_name: target?.full_name ?? target?.name ?? null,
+    changes,
+    unit_ids: unitIds,
+    flag,
+  });
+  return Promise.all([
+    db.all(sql`
+      with entry as (${entry} returning id, flag, unit_ids)
+      insert into unseen_flags (user_id, unit_id, entry_id)
+      select head.id, head.unit_id, entry.id from entry join users head on head.unit_id = any(entry.unit_ids)
+      where entry.flag is not null and head.role = 'head'`),
+    signalAccounts(db, { users: kind === 'user' && target ? [target.id] : [], units: unitIds }),
+  ]);
+}
+
+/** A page of the whole log or, for a `head`, of the part about their unit. */
+export const readLog = (db, { cursor }, head) =>
+  readPage(
+    db,
+    sql`
+      select id, at, actor_name, action, target_kind, target_id, target_name, changes, flag, id::text as cursor,
+        exists (select from unseen_flags
+                where user_id = ${head?.id ?? null} and unit_id = ${head?.unit_id ?? null} and entry_id = id) as unseen
+      from admin_log
+      where ${allOf(head && sql`unit_ids @> ${[head.unit_id]}`, cursor && sql`id < ${numberCursor(cursor)}`)}
+      order by id desc ${pageLimit}`,
+  );
+
+export const markLogSeen = (db, head, upTo) =>
+  db.all(
+    sql`delete from unseen_flags where user_id = ${head.id} and unit_id = ${head.unit_id} and entry_id <= ${upTo}`,
+  );

@@ -1,0 +1,39 @@
+import { number, object, string, ValidationError } from 'yup';
+import { OperatorError } from './commands/operator-error.js';
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const count = () => number().typeError('${path} must be a number.').integer().min(0);
+
+const schema = object({
+  DATABASE_URL: string().required("Set DATABASE_URL to PostgreSQL's address."),
+  FILES_DIR: string().required('Set FILES_DIR to the folder for attachments.'),
+  HOST: string().default('0.0.0.0'),
+  PORT: count().max(65535).default(8443),
+  TLS_CERT_FILE: string(),
+  TLS_KEY_FILE: string(),
+  TRUST_PROXY: string(),
+  TIME_ZONE: string()
+    .default('Asia/Jakarta')
+    .test('zone', 'TIME_ZONE must be a name such as Asia/Makassar.', isTimeZone),
+  SMTP_URL: string().matches(/^smtps?:\/\//, 'SMTP_URL must start with smtp:// or smtps://.'),
+  MAIL_FROM: string(),
+  PUBLIC_URL: string(),
+  CALLS_PER_MINUTE: count().min(1),
+});
+
+/** The settings in `env`, less those named in `unused`. An empty one counts as not set. */
+export function readSettings(env, unused = []) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  try {
+    return schema.omit(unused).validateSync(given, { stripUnknown: true, abortEarly: false });
+  } catch (error) {
+    throw ValidationError.isError(error) ? new OperatorError(error.errors.join('\n')) : error;
+  }
+}
