@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { overInject, Person } from '../../dev/person.js';
+import { createDatabase, dropDatabase } from '../../dev/postgres.js';
+import { buildApp } from '../../server/app.js';
+import { openDatabase } from '../../server/database/database.js';
+import { openFileStore } from '../../server/features/attachments/file-store.js';
+
+/** A migrated database (or, with `template: 'template0'`, a bare one) and a folder for files. */
+export async function makeStorage(template = process.env.WARKAT_TEMPLATE) {
+  const name = `warkat_test_${randomBytes(6).toString('hex')}`;
+  const folder = await mkdtemp(path.join(tmpdir(), 'warkat-'));
+  return {
+    url: await createDatabase(name, template),
+    folder,
+    remove: () => Promise.all([dropDatabase(name), rm(folder, { recursive: true, force: true })]),
+  };
+}
+
+/** A clock that runs, and can be set or moved. */
+function makeClock(start) {
+  let ahead = start ? new Date(start) - Date.now() : 0;
+  const clock = () => new Date(Date.now() + ahead);
+  clock.advance = (milliseconds) => (ahead += milliseconds);
+  clock.set = (instant) => clock.advance(new Date(instant) - clock());
+  return clock;
+}
+
+/** The real server on storage of its own, in this process. `at` sets its clock. */
+export async function startServer({ at, wrapFiles = (files) => files, ...options } = {}) {
+  const storage = await makeStorage();
+  const database = openDatabase(storage.url, { connections: 5 });
+  const files = wrapFiles(await openFileStore(storage.folder));
+  const clock = makeClock(at);
+  const log = [];
+  const app = await buildApp({
+    database,
+    files,
+    clock,
+    logStream: { write: (line) => log.push(line) },
+    ...options,
+  });
+
+  async function stop() {
+    await app.close();
+    await database.close();
+    await storage.remove();
+  }
+  return { app, database, files, storage, clock, log, visitor: new Person(overInject(app)), stop };
+}

@@ -1,0 +1,94 @@
+import { Person } from '../../dev/person.js';
+import { sql } from '../../server/database/sql.js';
+import { hashPassword } from '../../server/features/accounts/passwords.js';
+import { openSession } from '../../server/features/accounts/sessions.js';
+import { appointAdmin } from '../../server/features/admin/users.js';
+
+export const PASSWORD = 'kopi tubruk di beranda timur';
+const passwordHash = hashPassword(PASSWORD);
+
+export const UNITS = { OPS: 'Biro Operasi', LOG: 'Biro Logistik', SDM: 'Biro SDM' };
+export const PEOPLE = {
+  opsClerk: ['OPS', 'clerk', 'Sari Wulandari'],
+  opsHead: ['OPS', 'head', 'Bambang Prakoso'],
+  opsStaff: ['OPS', 'staff', 'Dimas Nugraha'],
+  logClerk: ['LOG', 'clerk', 'Rina Marlina'],
+  logHead: ['LOG', 'head', 'Hendra Gunawan'],
+  logStaff: ['LOG', 'staff', 'Agus Setiawan'],
+  logStaff2: ['LOG', 'staff', 'Putri Anggraini'],
+  sdmClerk: ['SDM', 'clerk', 'Wayan Sudarma'],
+  sdmHead: ['SDM', 'head', 'Lestari Handayani'],
+};
+
+/** Signs a user in with PASSWORD as theirs, without the hashing that activation's own tests cover. */
+async function admit({ app, database, visitor }, username) {
+  const { id } = await database.one(sql`
+    update users set password_hash = ${await passwordHash}, activation_hash = null, activation_expires_at = null
+    where username = ${username} returning id`);
+  return new Person(visitor.send, await openSession(database, id, null, app.time()));
+}
+
+export async function firstAdmin(server) {
+  await appointAdmin(
+    server.database,
+    { username: 'admin', full_name: 'Yusuf Hakim', email: 'admin@polda.example' },
+    server.clock(),
+  );
+  return admit(server, 'admin');
+}
+
+/** Fills a server with three units, the PEOPLE in them (usernames as their keys) and a category. */
+export async function staffOffice(server, { language = 'id' } = {}) {
+  const admin = await firstAdmin(server);
+  const everyone = [admin];
+  const addUnit = (code, name = code, more) => admin.post('/admin/units', { code, name, ...more });
+
+  async function addUser(username, role, unit, more) {
+    const email = `${username}@polda.example`;
+    await admin.post('/admin/users', {
+      username,
+      full_name: username,
+      email,
+      role,
+      unit_id: unit?.id,
+      language,
+      ...more,
+    });
+    const person = await admit(server, username);
+    everyone.push(person);
+    return person;
+  }
+
+  /** Moves the clock, and gives everyone a session that holds then. */
+  async function travelTo(instant) {
+    server.clock.set(instant);
+    for (const person of everyone)
+      person.session = await openSession(server.database, person.id, null, server.app.time());
+  }
+
+  const units = {};
+  for (const [code, name] of Object.entries(UNITS)) units[code] = await addUnit(code, name);
+  const people = {};
+  for (const [username, [code, role, full_name]] of Object.entries(PEOPLE)) {
+    const title = role === 'head' ? { rank: 'Kombes Pol', post: `Kepala ${UNITS[code]}` } : {};
+    people[username] = await addUser(username, role, units[code], { full_name, ...title });
+  }
+  const category = await admin.post('/admin/categories', {
+    code: 'OPS.1',
+    name: 'Operasi kepolisian',
+    retention_years: 5,
+  });
+
+  return {
+    ...server,
+    ...people,
+    admin,
+    ops: units.OPS,
+    logistics: units.LOG,
+    sdm: units.SDM,
+    category,
+    addUnit,
+    addUser,
+    travelTo,
+  };
+}
