@@ -1,6 +1,8 @@
 // About 350 dpi on A4. iOS leaves a canvas blank beyond 16 million pixels.
 const MOST_PIXELS = 12_000_000;
 const LONGEST_SIDE = 16_000;
+// Small print needs two pixels a point, even where the screen has fewer.
+const DENSITY = Math.max(2, devicePixelRatio);
 
 // iOS frees a canvas's memory at once only when it is emptied.
 function discard(canvas) {
@@ -43,7 +45,7 @@ export class Sheet {
   async draw() {
     this.#drawnWidth = this.element.clientWidth;
     try {
-      const canvas = await this.#paint(this.#drawnWidth * devicePixelRatio);
+      const canvas = await this.#paint(this.#drawnWidth * DENSITY);
       // The old picture stays, stretched, until the sharp one is whole.
       this.element.querySelectorAll('canvas').forEach(discard);
       this.element.append(canvas);
