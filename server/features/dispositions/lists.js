@@ -1,6 +1,6 @@
 // The tasks that `me` holds, and those that the unit has given out.
 import { jsonPage, numberCursor, pageLimit } from '../../database/paging.js';
-import { allOf, raw, sql } from '../../database/sql.js';
+import { allOf, empty, raw, sql } from '../../database/sql.js';
 import { narrowedBy } from '../letters/lists.js';
 import { rowColumns } from '../letters/view.js';
 import { visible } from '../letters/visibility.js';
@@ -41,9 +41,9 @@ export const countTasks = (filter, today) =>
   sql`(select count(*) from ${holders}, ${heldTasks(filter, today)} and ${visible})`;
 
 /** A page of "Disposed to me" or one of its parts, as JSON. `also` is a further condition on `c`. */
-export const tasksPage = (query, today, also) =>
+export const tasksPage = (query, today, { also, columns = empty } = {}) =>
   jsonPage(sql`
-    select ${rowColumns}, c.task, c.standing::text as cursor
+    select ${rowColumns}, c.task, c.standing::text as cursor ${columns}
     from (select c.* from ${holders}, lateral (
             select c.*, d.standing,
               json_build_object('id', d.id, 'state', d.state, 'due_date', d.due_date,

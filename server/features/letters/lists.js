@@ -1,6 +1,6 @@
 import { invalid, isDay, yearOf } from '@warkat/rules';
 import { jsonPage, pageLimit, readCursor } from '../../database/paging.js';
-import { allOf, raw, sql } from '../../database/sql.js';
+import { allOf, empty, raw, sql } from '../../database/sql.js';
 import { rowColumns } from './view.js';
 import { visible } from './visibility.js';
 
@@ -55,15 +55,16 @@ function after(cursor, dayColumn) {
   return sql`(${dayColumn}, c.position) < (${day}::date, ${position}::bigint)`;
 }
 
-/** One page of Inbox, Outbox or Archive for `me`, as JSON. */
-export function boxPage(query, today) {
+const firstCopies = ({ listed, order }) =>
+  sql`select * from copies c where ${listed} ${order} ${pageLimit}`;
+
+/** One page of Inbox, Outbox or Archive for `me`, as JSON. A search brings its `pick` and `columns`. */
+export function boxPage(query, today, { pick = firstCopies, columns = empty } = {}) {
   const { holds, day } = BOXES[query.box];
+  const listed = allOf(holds, narrowedBy(query, today), query.cursor && after(query.cursor, day));
   const order = sql`order by ${day} desc, c.position desc`;
   return jsonPage(sql`
-    select ${rowColumns}, ${day} || '.' || c.position as cursor
-    from (select * from copies c
-          where ${allOf(holds, narrowedBy(query, today), query.cursor && after(query.cursor, day))}
-          ${order} ${pageLimit}) c
-      join letters l on l.id = c.letter_id
+    select ${rowColumns}, ${day} || '.' || c.position as cursor ${columns}
+    from (${pick({ listed, day, order })}) c join letters l on l.id = c.letter_id
     ${order}`);
 }

@@ -10,6 +10,7 @@ import { onePage, pageLimit } from '../../database/paging.js';
 import { jsonRows, sql } from '../../database/sql.js';
 import { readAsUser, sendJson } from '../../http/access.js';
 import { isTaskFilter, tasksPage } from '../dispositions/lists.js';
+import { searchPage } from '../search/page.js';
 import { letterId } from './change.js';
 import { countsJson } from './counts.js';
 import { boxPage } from './lists.js';
@@ -19,6 +20,7 @@ import { visible } from './visibility.js';
 
 export const listLetters = sendJson((request, { today }) => {
   const query = parse(listSchema, request.query);
+  if (query.q) return searchPage(query, today);
   return (isTaskFilter(query) ? tasksPage : boxPage)(query, today);
 });
 
