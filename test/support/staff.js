@@ -37,15 +37,25 @@ export async function firstAdmin(server) {
   return admit(server, 'admin');
 }
 
+/** How people come by a session on the real server. */
+const storedAccounts = (server) => ({
+  firstAdmin: () => firstAdmin(server),
+  admit: (invited) => admit(server, invited.username),
+  renew: (person) => openSession(server.database, person.id, null, server.app.time()),
+});
+
 /** Fills a server with three units, the PEOPLE in them (usernames as their keys) and a category. */
-export async function staffOffice(server, { language = 'id' } = {}) {
-  const admin = await firstAdmin(server);
+export async function staffOffice(
+  server,
+  { language = 'id', accounts = storedAccounts(server) } = {},
+) {
+  const admin = await accounts.firstAdmin();
   const everyone = [admin];
   const addUnit = (code, name = code, more) => admin.post('/admin/units', { code, name, ...more });
 
   async function addUser(username, role, unit, more) {
     const email = `${username}@polda.example`;
-    await admin.post('/admin/users', {
+    const invited = await admin.post('/admin/users', {
       username,
       full_name: username,
       email,
@@ -54,7 +64,7 @@ export async function staffOffice(server, { language = 'id' } = {}) {
       language,
       ...more,
     });
-    const person = await admit(server, username);
+    const person = await accounts.admit(invited);
     everyone.push(person);
     return person;
   }
@@ -62,8 +72,7 @@ export async function staffOffice(server, { language = 'id' } = {}) {
   /** Moves the clock, and gives everyone a session that holds then. */
   async function travelTo(instant) {
     server.clock.set(instant);
-    for (const person of everyone)
-      person.session = await openSession(server.database, person.id, null, server.app.time());
+    for (const person of everyone) person.session = await accounts.renew(person);
   }
 
   const units = {};

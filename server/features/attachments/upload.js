@@ -25,7 +25,7 @@ import { announceFiles, fillAttachment, loadAttachment } from './records.js';
 const uploadable = (attachmentId, now) => sql`(${visible} or (c.unit_id = me.unit_id and exists (
   select from letters l
   where l.id = c.letter_id and l.direction = 'incoming_external' and l.unit_id = me.unit_id
-    and ((l.created_by = me.id and l.created_at > ${later(now, -DAY)})
+    and ((l.created_by = me.id and l.created_at > ${later(now, -DAY)} and c.archived_at is null)
       or exists (select from attachments where id = ${attachmentId} and letter_id = l.id and uploaded_by = me.id)))))`;
 
 async function attach(change, { id, file_name }, file) {
