@@ -13,6 +13,7 @@ export const ERRORS = {
   https_required: [403, 'This server answers over HTTPS only.'],
   not_found: [404, 'There is no such thing here.'],
   wrong_state: [409, 'The letter has moved on, so this can no longer be done.'],
+  no_such_form: [409, 'This form does not exist for this kind of letter.'],
   stale_version: [409, 'The letter has changed since you opened it.'],
   uploads_unfinished: [409, 'Finish or remove the unfinished uploads first.'],
   key_reused: [409, 'This Idempotency-Key was used for another call.'],

@@ -5,6 +5,7 @@ import { adminRoutes } from './features/admin/routes.js';
 import { attachmentRoutes } from './features/attachments/routes.js';
 import { directoryRoutes } from './features/directory/routes.js';
 import { dispositionRoutes } from './features/dispositions/routes.js';
+import { formRoutes } from './features/forms/routes.js';
 import { letterRoutes } from './features/letters/routes.js';
 import { liveUpdates } from './features/live/sockets.js';
 import { unitRoutes } from './features/unit/routes.js';
@@ -27,6 +28,7 @@ const FEATURES = [
   letterRoutes,
   dispositionRoutes,
   attachmentRoutes,
+  formRoutes,
   liveUpdates,
 ];
 
