@@ -55,5 +55,8 @@ export const countersSchema = object({
   next_agenda_number: whole(1, LIMITS.sequence),
 });
 
-/** The query of a list of users, categories or log entries. */
-export const browseSchema = object({ q: line(LIMITS.searchText), cursor: secret(600) });
+/** The query of a list of users, categories or log entries. A cursor may spell a whole name in hex. */
+export const browseSchema = object({
+  q: line(LIMITS.searchText),
+  cursor: secret(10 * LIMITS.fullName),
+});
