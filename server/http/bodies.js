@@ -46,7 +46,8 @@ export async function readUpload(request, maxBytes = LIMITS.fileBytes) {
 
   const texts = Object.entries(part.fields).filter(([, field]) => field.type === 'field');
   const fields = {
-    file_name: part.filename,
+    // Browsers and curl write a quotation mark in a file's name this way.
+    file_name: part.filename?.replaceAll('%22', '"'),
     ...Object.fromEntries(texts.map(([name, { value }]) => [name, value])),
   };
   return { fields, chunks: chunksOf(part.file, tooLarge) };

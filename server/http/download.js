@@ -1,5 +1,9 @@
 import contentDisposition from 'content-disposition';
 
 /** Labels a reply as a file to save. Letter numbers put slashes in names, which no file may have. */
-export const asDownload = (reply, { name, mime }) =>
-  reply.type(mime).header('content-disposition', contentDisposition(name.replace(/[/\\]/g, '-')));
+export function asDownload(reply, { name, mime }) {
+  const fileName = name.replace(/[/\\]/g, '-');
+  // Clients disagree on how to read a header's bytes past ASCII; the whole name travels encoded.
+  const fallback = fileName.replace(/[^ -~]/gu, '_');
+  return reply.type(mime).header('content-disposition', contentDisposition(fileName, { fallback }));
+}
