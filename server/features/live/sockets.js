@@ -7,7 +7,7 @@ import { listen } from './listener.js';
 const AUDIENCES = {
   letter: ({ id, units, wasOpen, users }) => sql`
     me.unit_id = any(${units}) and me.role <> 'admin'
-    and (${wasOpen} or me.id = any(${users}) or exists (${ownCopy(id)}))`,
+    and (${wasOpen} or me.role = 'head' or me.id = any(${users}) or exists (${ownCopy(id)}))`,
   account: ({ users, units }) =>
     sql`(me.id = any(${users}) or (me.role = 'head' and me.unit_id = any(${units})))`,
 };
