@@ -1,13 +1,17 @@
 import { number, object, string, ValidationError } from 'yup';
 import { OperatorError } from './commands/operator-error.js';
+import { proxiesIn } from './http/transport.js';
 
-function isTimeZone(timeZone) {
+/** A test that a setting passes when it is absent, or `use` takes it. */
+const suits = (use) => (value) => {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    return value === undefined || Boolean(use(value));
   } catch {
     return false;
   }
-}
+};
+const isTimeZone = suits((timeZone) => new Intl.DateTimeFormat('en', { timeZone }));
+const isMailServer = suits((url) => /^smtps?:$/.test(new URL(url).protocol));
 
 const count = () => number().typeError('${path} must be a number.').integer().min(0);
 
@@ -18,11 +22,15 @@ const schema = object({
   PORT: count().max(65535).default(8443),
   TLS_CERT_FILE: string(),
   TLS_KEY_FILE: string(),
-  TRUST_PROXY: string(),
+  TRUST_PROXY: string().test(
+    'proxy',
+    'TRUST_PROXY must list IP addresses or ranges, such as 127.0.0.1, 10.0.0.0/24.',
+    suits(proxiesIn),
+  ),
   TIME_ZONE: string()
     .default('Asia/Jakarta')
     .test('zone', 'TIME_ZONE must be a name such as Asia/Makassar.', isTimeZone),
-  SMTP_URL: string().matches(/^smtps?:\/\//, 'SMTP_URL must start with smtp:// or smtps://.'),
+  SMTP_URL: string().test('smtp', 'SMTP_URL must be an smtp:// or smtps:// address.', isMailServer),
   MAIL_FROM: string(),
   PUBLIC_URL: string(),
   CALLS_PER_MINUTE: count().min(1),

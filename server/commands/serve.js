@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
 import { buildApp } from '../app.js';
 import { openDatabase } from '../database/database.js';
 import { migrate } from '../database/migrate.js';
@@ -10,7 +11,15 @@ import { OperatorError } from './operator-error.js';
 
 async function readCertificate({ TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }) {
   if (TLS_CERT_FILE && TLS_KEY_FILE) {
-    return { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
+    try {
+      const tls = { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
+      createSecureContext(tls);
+      return tls;
+    } catch (error) {
+      throw new OperatorError(
+        `TLS_CERT_FILE and TLS_KEY_FILE must name a certificate and its key, in PEM form: ${error.message}`,
+      );
+    }
   }
   if (TRUST_PROXY && !TLS_CERT_FILE && !TLS_KEY_FILE) return undefined;
   throw new OperatorError(

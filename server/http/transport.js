@@ -10,9 +10,13 @@ const HEADERS = {
 };
 const STOP_GRACE = 10 * SECOND;
 
+/** A test of whether an address is in a list of addresses and ranges. */
+export const proxiesIn = (list) =>
+  proxyAddress.compile(list.split(',').map((address) => address.trim()));
+
 /** Behind a proxy, a request was encrypted only if it came through that proxy, and not over http. */
 function throughProxy(proxy) {
-  const isProxy = proxyAddress.compile(proxy.split(',').map((address) => address.trim()));
+  const isProxy = proxiesIn(proxy);
   return ({ socket, headers }) =>
     isProxy(socket.remoteAddress) && headers['x-forwarded-proto'] !== 'http';
 }
