@@ -29,9 +29,14 @@ function makeClock(start) {
 }
 
 /** The real server on storage of its own, in this process. `at` sets its clock. */
-export async function startServer({ at, wrapFiles = (files) => files, ...options } = {}) {
+export async function startServer({
+  at,
+  connections = 5,
+  wrapFiles = (files) => files,
+  ...options
+} = {}) {
   const storage = await makeStorage();
-  const database = openDatabase(storage.url, { connections: 5 });
+  const database = openDatabase(storage.url, { connections });
   const files = wrapFiles(await openFileStore(storage.folder));
   const clock = makeClock(at);
   const log = [];
