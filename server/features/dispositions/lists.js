@@ -20,9 +20,10 @@ export const isTaskFilter = ({ box, filter }) => box === 'inbox' && filter in TA
 /** The SQL twin of `leads` in the rules. */
 const leads = sql`(me.role = 'head' or (me.acting and not c.confidential))`;
 
-/** A user holds their own tasks and, as a head, those given to the unit. */
+/** A user holds the tasks given to them in their present unit and, as a head, those given to it. */
 const holders = sql`(select me.id union all select me.unit_id where me.role = 'head' or me.acting) holder (id)`;
-const isMine = (d) => sql`(${d}.holder_id = me.id or (${d}.holder_id = me.unit_id and ${leads}))`;
+const isMine = (d) => sql`(
+  (${d}.holder_id = me.id and ${d}.from_unit_id = me.unit_id) or (${d}.holder_id = me.unit_id and ${leads}))`;
 
 /** The tasks `d` of `holder` with their copies `c`; of several on one letter, the foremost. */
 function heldTasks(filter, today) {
