@@ -27,8 +27,12 @@ export const refreshProgress = (db, deliveryId) =>
 export async function bringBack({ db, letter, today }, unitIds) {
   const [copies] = await Promise.all([
     db.all(sql`
-      update copies set read_at = null, archived_at = null, category_id = null, position = default, listed_on = ${today}
+      update copies set read_at = null, position = default, listed_on = ${today}
       where letter_id = ${letter.id} and incoming and unit_id = any(${unitIds}) returning unit_id`),
+    // A sender's own copy comes out too: no letter is in a unit's Inbox and Archive at once.
+    db.all(sql`
+      update copies set archived_at = null, category_id = null
+      where letter_id = ${letter.id} and unit_id = any(${unitIds}) and archived_at is not null`),
     shelveTasks(db, letter, unitIds, false),
   ]);
   return copies.map((copy) => copy.unit_id);
