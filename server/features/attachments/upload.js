@@ -35,8 +35,9 @@ async function attach(change, { id, file_name }, file) {
     if (known.sha256 !== file.sha256) throw invalid({ id: 'taken' });
     return known;
   }
+  // The unit that announced a file may finish it whatever has become of the letter since.
+  if (!known || !letter.own) checkAction('attach', user, letter);
   if (!known) {
-    checkAction('attach', user, letter);
     await announceFiles(change, [{ id, file_name }]);
     // Its author must not send a draft without having seen a colleague's file.
     if (!isRegistered(letter) && letter.created_by !== user.id) await updateLetter(change, {});
