@@ -7,6 +7,7 @@ import { cleanLine, cleanText, countCharacters } from '../text.js';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const isString = (value) => typeof value === 'string';
+const lowerCase = (value) => (isString(value) ? value.toLowerCase() : value);
 export const isId = (value) => isString(value) && UUID.test(value);
 
 /** A test that absent values pass. `holds` also gets the other fields and `{ today }`. */
@@ -32,7 +33,7 @@ export const line = (limit) => tidied(isString, cleanLine).test(atMost(limit));
 export const paragraphs = (limit) => tidied(isString, cleanText).test(atMost(limit));
 /** Kept exactly as typed: passwords and tokens. */
 export const secret = (limit) => tidied(isString, (text) => text).test(atMost(limit));
-export const id = () => tidied(isId, (text) => text.toLowerCase());
+export const id = () => tidied(isId, lowerCase);
 export const choice = (options) => tidied((value) => options.includes(value), cleanLine);
 
 export const day = () =>
@@ -64,13 +65,16 @@ export const flag = () =>
     (text) => (['true', 'false'].includes(text) ? text === 'true' : text),
   ).nonNullable('malformed');
 
-/** An overlong list is cut to one past its limit, so that it is refused without being read. */
-export const listOf = (item, limit) =>
+/**
+ * A list with no repeats, where items that `spell` alike are the same. An overlong one is cut to one
+ * past its limit, so that it is refused without being read.
+ */
+export const listOf = (item, limit, spell = (value) => value) =>
   array(item)
     .transform((value) =>
-      Array.isArray(value) ? [...new Set(value)].slice(0, limit + 1) : (value ?? []),
+      Array.isArray(value) ? [...new Set(value.map(spell))].slice(0, limit + 1) : (value ?? []),
     )
     .typeError('malformed')
     .max(limit, `too_many:${limit}`);
 
-export const ids = (limit) => listOf(id().required('malformed'), limit);
+export const ids = (limit) => listOf(id().required('malformed'), limit, lowerCase);
