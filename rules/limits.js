@@ -15,6 +15,8 @@ export const LIMITS = {
   fileName: 255,
   fileBytes: 20 * MB,
   filesPerLetter: 10,
+  fileText: 300_000,
+  filePagesRead: 500,
   pageSize: 25,
   jsonBytes: 1 * MB,
   retryKey: 200,

@@ -6,6 +6,7 @@ import { attachmentRoutes } from './features/attachments/routes.js';
 import { directoryRoutes } from './features/directory/routes.js';
 import { dispositionRoutes } from './features/dispositions/routes.js';
 import { formRoutes } from './features/forms/routes.js';
+import { readFileTexts } from './features/file-text/queue.js';
 import { letterRoutes } from './features/letters/routes.js';
 import { liveUpdates } from './features/live/sockets.js';
 import { unitRoutes } from './features/unit/routes.js';
@@ -37,6 +38,7 @@ export async function buildApp({
   database,
   files,
   mailer,
+  textReader,
   clock = () => new Date(),
   timeZone = 'Asia/Jakarta',
   tls,
@@ -66,6 +68,7 @@ export async function buildApp({
   guardRoutes(app);
   await readBodies(app);
   for (const feature of FEATURES) app.register(feature);
+  if (textReader) app.register(readFileTexts, { textReader });
   await app.ready();
   return app;
 }

@@ -6,6 +6,7 @@ import { openDatabase } from '../database/database.js';
 import { migrate } from '../database/migrate.js';
 import { openMailer } from '../features/admin/mailer.js';
 import { openFileStore } from '../features/attachments/file-store.js';
+import { openTextReader } from '../features/file-text/reader.js';
 import { readSettings } from '../settings.js';
 import { OperatorError } from './operator-error.js';
 
@@ -37,6 +38,7 @@ export async function run(_args, env) {
     database,
     files: await openFileStore(settings.FILES_DIR),
     mailer: settings.SMTP_URL && openMailer(settings),
+    textReader: openTextReader(),
     timeZone: settings.TIME_ZONE,
     trustProxy: settings.TRUST_PROXY,
     callsPerMinute: settings.CALLS_PER_MINUTE,

@@ -1,4 +1,9 @@
--- What was read from a file. A file without a row is still owed its reading.
+alter table files
+  add column pages_read int not null default 0,
+  add column reading_owed boolean not null default true;
+create index files_owed on files (pages_read) where reading_owed;
+
+-- What has been read from a file so far.
 create table file_texts (
   sha256 text primary key references files on delete cascade,
   text text not null
@@ -95,6 +100,8 @@ begin
     select typed from string_to_table(fold_text(search), ' ') typed where typed <> '' group by 1 order by length(typed) desc
   loop
     as_words := all_of(words_of(piece));
+    -- The Indonesian OCR data has no letter q, and reads Iqbal as Igbal.
+    if piece like '%q%' then as_words := as_words || all_of(words_of(replace(piece, 'q', 'g'))); end if;
     pieces := pieces || piece;
     words := array_append(words, as_words);
     -- More keys than these would cost more than they narrow.
@@ -103,7 +110,7 @@ begin
     either := coalesce(either || as_words, either);
     keys := coalesce(keys && either, either);
   end loop;
-  pattern := '\m(?:' || nullif(array_to_string(tsvector_to_array(words_of(search)), '|'), '') || ')\M';
+  pattern := '\m(?:' || replace(nullif(array_to_string(tsvector_to_array(words_of(search)), '|'), ''), 'q', '[qg]') || ')\M';
 end $$;
 
 -- Runs as a transaction commits, when all its writes to the letter are done, so once is enough.

@@ -8,6 +8,9 @@ import { loadLetter, loadReceipt } from './view.js';
 
 export const letterId = (request) => idParam(request, 'no_access');
 
+export const lockLetter = (db, id) =>
+  db.all(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+
 /**
  * Runs `work` in a transaction that has the letter `id` to itself, whether or not it exists yet.
  * `work` gets the letter as the user sees it (or null), and `retryOf` if the call has been made before.
@@ -17,7 +20,7 @@ export function withLetter(request, { id, madeId = id, seen }, work) {
   return server.database.transaction(async (db) => {
     const [retryOf, , letter] = await Promise.all([
       claimRetryKey(db, request, { madeId, now: server.time().now }),
-      db.all(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`),
+      lockLetter(db, id),
       loadLetter(db, user, id, { brief: true, seen }),
     ]);
     return work({ db, user, letter, retryOf, request, ...server.time() });
