@@ -9,6 +9,7 @@ export * from './schemas/accounts.js';
 export * from './schemas/admin.js';
 export * as field from './schemas/fields.js';
 export { isId } from './schemas/fields.js';
+export * from './schemas/imports.js';
 export * from './schemas/letters.js';
 export * from './schemas/lists.js';
 export * from './schemas/parse.js';

@@ -41,6 +41,9 @@ export const LIMITS = {
   numberFormat: 80,
   sequence: 9_999_999,
   importBytes: 20 * MB,
+  importUnpackedBytes: 200 * MB,
   importRows: 100_000,
+  importColumns: 100,
+  importProblems: 1000,
   firstYear: 1900,
 };
