@@ -7,6 +7,9 @@ const COMMANDS = {
     usage: '--username U --name N --email E',
     load: () => import('./commands/create-admin.js'),
   },
+  backup: { usage: 'DIR [--skip-damaged]', load: () => import('./commands/backup.js') },
+  restore: { usage: 'DIR', load: () => import('./commands/restore.js') },
+  check: { usage: '[DIR]', load: () => import('./commands/check.js') },
 };
 
 const [name = 'serve', ...args] = process.argv.slice(2);

@@ -67,6 +67,16 @@ export function openDatabase(url, { connections = 10 } = {}) {
       return client;
     },
 
+    /** Lends `work` such a client, and ends it afterwards, with any lock or open transaction. */
+    async withClient(work) {
+      const client = await this.connect();
+      try {
+        return await work(client);
+      } finally {
+        await client.end();
+      }
+    },
+
     close: () => pool.end(),
   };
 }

@@ -8,7 +8,7 @@ import { Person } from '../../dev/person.js';
 import { bareStorage, runSql } from '../support/database.js';
 import { anotherServer, halfUpload, liveSocket, officeOfToday } from '../support/network.js';
 import { somePdf } from '../support/office.js';
-import { filesIn, refused, soon, times } from '../support/outcomes.js';
+import { fails, filesIn, refused, soon, times } from '../support/outcomes.js';
 import { runCommand } from '../support/process.js';
 import { PASSWORD } from '../support/staff.js';
 
@@ -23,12 +23,6 @@ const createAdmin = (storage, username, email = 'yusuf@polda.example') =>
     email,
   ]);
 const lastLine = ({ stdout }) => stdout.trimEnd().split('\n').at(-1);
-
-async function expectFailure(command, words) {
-  const { exitCode, stderr } = await command;
-  expect({ exitCode, stderr }).toEqual({ exitCode: 1, stderr: expect.stringContaining(words) });
-  expect(stderr).not.toContain('    at ');
-}
 
 test('create-admin starts an empty organization, and lets a locked-out admin back in', async () => {
   const storage = await bareStorage();
@@ -46,8 +40,8 @@ test('create-admin starts an empty organization, and lets a locked-out admin bac
   });
   const [again] = await Promise.all([
     createAdmin(storage, 'YUSUF'),
-    expectFailure(createAdmin(storage, 'sari'), 'username is already in use'),
-    expectFailure(createAdmin(storage, 'made', 'made'), 'not an e-mail address'),
+    fails(createAdmin(storage, 'sari'), 'username is already in use'),
+    fails(createAdmin(storage, 'made', 'made'), 'not an e-mail address'),
   ]);
   await refused(admin.get('/me'), 'no_session');
   expect((await visitor.activate('yusuf', lastLine(again), PASSWORD)).id).toBe(admin.id);
@@ -92,13 +86,13 @@ test('a wrong setting or command is explained, and nothing is served', async () 
   const notes = path.join(storage.folder, 'notes.txt');
   await writeFile(notes, 'not a certificate');
   await Promise.all([
-    expectFailure(serve({ TRUST_PROXY: '' }), 'HTTPS only'),
-    expectFailure(serve({ TLS_CERT_FILE: notes }), 'TLS_KEY_FILE'),
-    expectFailure(serve({ TLS_CERT_FILE: notes, TLS_KEY_FILE: notes }), 'TLS_CERT_FILE'),
-    expectFailure(serve({ TRUST_PROXY: 'true' }), 'TRUST_PROXY'),
-    expectFailure(serve({ DATABASE_URL: '' }), 'DATABASE_URL'),
-    expectFailure(serve({ TIME_ZONE: 'WIB' }), 'TIME_ZONE'),
-    expectFailure(runCommand(storage, ['help']), 'create-admin --username'),
+    fails(serve({ TRUST_PROXY: '' }), 'HTTPS only'),
+    fails(serve({ TLS_CERT_FILE: notes }), 'TLS_KEY_FILE'),
+    fails(serve({ TLS_CERT_FILE: notes, TLS_KEY_FILE: notes }), 'TLS_CERT_FILE'),
+    fails(serve({ TRUST_PROXY: 'true' }), 'TRUST_PROXY'),
+    fails(serve({ DATABASE_URL: '' }), 'DATABASE_URL'),
+    fails(serve({ TIME_ZONE: 'WIB' }), 'TIME_ZONE'),
+    fails(runCommand(storage, ['help']), 'create-admin --username'),
   ]);
 });
 
@@ -143,5 +137,5 @@ test('servers that start at once migrate once, and an older one refuses a newer 
   expect(await runSql(storage, 'select from organization')).toHaveLength(1);
 
   await runSql(storage, 'insert into schemaversion (version) values (999)');
-  await expectFailure(runCommand(storage, [], { TRUST_PROXY: '127.0.0.1' }), 'A newer Warkat');
+  await fails(runCommand(storage, [], { TRUST_PROXY: '127.0.0.1' }), 'A newer Warkat');
 });

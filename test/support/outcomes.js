@@ -25,3 +25,18 @@ export async function filesIn(folder) {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   return entries.flatMap((entry) => (entry.isFile() ? entry.name : [])).sort();
 }
+
+/** Expects a command to exit with 0, and gives what it printed. */
+export async function succeeds(command) {
+  const { stdout, ...end } = await command;
+  expect(end, stdout).toEqual({ exitCode: 0, stderr: '' });
+  return stdout;
+}
+
+/** Expects a command to exit with 1 and explain itself in these words. Gives what else it printed. */
+export async function fails(command, words) {
+  const { stdout, ...end } = await command;
+  expect(end).toEqual({ exitCode: 1, stderr: expect.stringContaining(words) });
+  expect(end.stderr).not.toContain('    at ');
+  return stdout;
+}

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { SNIFF_BYTES } from '@warkat/rules';
 import { HOUR } from '../../durations.js';
 
-const OWNER_ONLY = { folder: 0o700, file: 0o600 };
+export const OWNER_ONLY = { folder: 0o700, file: 0o600 };
 
 /** Where a file lies under the folder of attachments. */
 export const storagePath = (sha256) => path.join(sha256.slice(0, 2), sha256);
