@@ -5,7 +5,9 @@ import { adminRoutes } from './features/admin/routes.js';
 import { attachmentRoutes } from './features/attachments/routes.js';
 import { directoryRoutes } from './features/directory/routes.js';
 import { dispositionRoutes } from './features/dispositions/routes.js';
+import { exportRoutes } from './features/exports/routes.js';
 import { formRoutes } from './features/forms/routes.js';
+import { importRoutes } from './features/imports/routes.js';
 import { readFileTexts } from './features/file-text/queue.js';
 import { letterRoutes } from './features/letters/routes.js';
 import { liveUpdates } from './features/live/sockets.js';
@@ -30,6 +32,8 @@ const FEATURES = [
   dispositionRoutes,
   attachmentRoutes,
   formRoutes,
+  exportRoutes,
+  importRoutes,
   liveUpdates,
 ];
 

@@ -7,7 +7,7 @@ export const CLASSIFICATION_WORDS = {
   confidential: 'Rahasia',
 };
 export const PRIORITY_WORDS = { normal: 'Biasa', urgent: 'Segera', very_urgent: 'Sangat Segera' };
-export const BOX_WORDS = { inbox: 'Surat Masuk', outbox: 'Surat Keluar' };
+export const BOX_WORDS = { inbox: 'Surat Masuk', outbox: 'Surat Keluar', archive: 'Arsip' };
 
 export const MONTHS =
   'Januari Februari Maret April Mei Juni Juli Agustus September Oktober November Desember'.split(

@@ -84,7 +84,7 @@ export async function* drawAgendaBook(entries, { query, office }) {
   const paper = new Paper({
     paperSize: office.paper_size,
     landscape: true,
-    margins: [16, 12, 18, 15],
+    margins: [16, 12, 22, 15],
     size: 8.5,
     title: bookName(query),
     onPage() {

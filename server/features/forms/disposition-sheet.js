@@ -139,7 +139,7 @@ function drawWritingRoom(paper) {
 export function drawDispositionSheet(letter, office) {
   const paper = new Paper({
     paperSize: office.paper_size,
-    margins: [16, 16, 22, 20],
+    margins: [16, 16, 25, 20],
     size: 10,
     title: `Lembar disposisi ${letter.number}`,
     onPage() {

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import {
   agendaSchema,
   checkAction,
@@ -8,16 +7,16 @@ import {
   Refusal,
 } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
+import { MINUTE } from '../../durations.js';
 import { asDownload } from '../../http/download.js';
 import { readOrganization } from '../admin/organization.js';
 import { agendaBook } from '../books/entries.js';
 import { fileRoute, sendBook } from '../books/send.js';
+import { onThreads } from '../books/threads.js';
 import { bookName } from '../books/words.js';
 import { letterId, withLetter } from '../letters/change.js';
 import { recordEvents } from '../letters/events.js';
 import { recordOpening } from '../letters/openings.js';
-import { drawDispositionSheet } from './disposition-sheet.js';
-import { drawLetter } from './letter.js';
 
 const mime = 'application/pdf';
 
@@ -26,12 +25,10 @@ const FORMS = {
     // Of a letter from an old book there is only its line in that book.
     exists: (letter) => !isRegistered(letter) && !letter.imported,
     name: ({ number }) => (number ? `Surat ${number}.pdf` : 'Konsep surat.pdf'),
-    draw: drawLetter,
   },
   'disposition-sheet.pdf': {
     exists: (letter) => letter.incoming,
     name: ({ number }) => `Lembar disposisi ${number}.pdf`,
-    draw: drawDispositionSheet,
   },
 };
 
@@ -56,13 +53,18 @@ const releaseForPrint = (request, form) =>
   });
 
 export async function formRoutes(app) {
+  const print = onThreads(app, new URL('printer.js', import.meta.url), {
+    maxThreads: 1,
+    idleTimeout: MINUTE,
+  });
+
   for (const [path, form] of Object.entries(FORMS)) {
     app.get(`/letters/:id/${path}`, fileRoute, async (request, reply) => {
       const [letter, office] = await Promise.all([
         releaseForPrint(request, form),
         readOffice(request),
       ]);
-      const bytes = await buffer(form.draw(letter, office));
+      const bytes = Buffer.from(await print({ path, letter, office }));
       return asDownload(reply, { name: form.name(letter), mime }).send(bytes);
     });
   }

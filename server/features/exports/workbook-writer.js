@@ -1,0 +1,17 @@
+import { pipeline } from 'node:stream/promises';
+import { workerData } from 'node:worker_threads';
+import { writeXlsxStream } from 'hucre/xlsx';
+import { receiveEntries } from '../books/receive.js';
+import { BOX_WORDS } from '../books/words.js';
+import { COLUMNS } from './columns.js';
+
+const columns = COLUMNS[workerData.box];
+
+async function* rows() {
+  for await (const entry of receiveEntries()) yield columns.map(({ read }) => read(entry));
+}
+
+await pipeline(
+  writeXlsxStream(rows(), { name: BOX_WORDS[workerData.box], columns, freezePane: { rows: 1 } }),
+  process.stdout,
+);
