@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { overHttp } from '../../dev/person.js';
 import { office } from '../support/office.js';
 import { csv, firstSheet, shownRows } from '../support/spreadsheets.js';
 
@@ -60,6 +61,26 @@ test('an archive export holds what the Archive lists, in its order', async () =>
     expect(rows).toHaveLength(count);
     expect(rows.map((row) => row['Nomor Surat'])).toEqual(listed.map(({ number }) => number));
   }
+});
+
+test('a book whose entries cannot be read never arrives as a whole file', async () => {
+  const { app, database, logClerk } = await office();
+  await logClerk.registerLetter();
+  const clerk = logClerk.via(overHttp(await app.listen({ host: '127.0.0.1', port: 0 })));
+  const { one } = database;
+  const cut = vi
+    .spyOn(database, 'one')
+    .mockImplementation((query) =>
+      query.text.includes('as lines')
+        ? Promise.reject(new Error('Connection terminated'))
+        : one(query),
+    );
+
+  for (const path of ['/agenda.xlsx', '/agenda.pdf']) {
+    await expect(clerk.get(path)).rejects.toMatchObject({ code: 'unavailable' });
+  }
+  cut.mockRestore();
+  expect(shownRows(await clerk.get('/agenda.xlsx'))).toHaveLength(1);
 });
 
 test.each([

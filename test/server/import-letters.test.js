@@ -93,6 +93,32 @@ test('dates that look month first are not guessed at', async () => {
   ]);
 });
 
+test('a number and its date may share a cell, and "Rahasia" counts under any header', async () => {
+  const { logHead, category } = await office();
+  const file = csv(
+    'No. Urut;Tanggal;Nomor & Tanggal Surat;Dari;Hal;Jenis',
+    '1.200;5/1/2024;"B/12/I/2024\n2 Januari 2024";Dinas;Apel;RAHASIA',
+    '1.201;5/1/2024;005 / 7, tgl. 3-1-24;Dinas;Rapat;Undangan',
+    '-;-;-;-;-;-',
+  );
+  expect(await commit(logHead, file, category)).toMatchObject({ rows: 2, problems: [] });
+  expect(await logHead.list('archive')).toMatchObject([
+    {
+      agenda_number: 1201,
+      number: '005 / 7',
+      letter_date: '2024-01-03',
+      received_date: '2024-01-05',
+      classification: 'ordinary',
+    },
+    {
+      agenda_number: 1200,
+      number: 'B/12/I/2024',
+      letter_date: '2024-01-02',
+      classification: 'confidential',
+    },
+  ]);
+});
+
 test('a workbook is read as the office laid it out', async () => {
   const { logClerk, category } = await office();
   const header = [

@@ -5,5 +5,5 @@ export function onThreads(app, module, options) {
   const pool = new Piscina({ filename: module.href, minThreads: 0, maxThreads: 2, ...options });
   pool.on('error', (err) => app.log.error({ err }, 'thread_failed'));
   app.addHook('onClose', () => pool.destroy());
-  return (task) => pool.run(task);
+  return (task, signal) => pool.run(task, { signal });
 }

@@ -12,10 +12,11 @@ function readFields(kind, values, context) {
   return { fields, faults };
 }
 
-function judgeRow(kind, { values, overlong, sheet }, context) {
-  if (overlong) return { faults: { row: 'extra_cells' } };
+function judgeRow(kind, row, context) {
+  const { values } = row;
+  if (row.overlong) return { faults: { row: 'extra_cells' } };
   const { fields, faults } = readFields(kind, values, context);
-  const record = kind.complete(fields, context, sheet);
+  const record = kind.complete(fields, context, row);
   const verdict = kind.prejudge?.(record, values, context);
   if (verdict) return verdict;
 

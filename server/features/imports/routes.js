@@ -9,7 +9,9 @@ import { deliverInvitations, mailQueuedInvitations } from './invitations.js';
 const LONGEST_IMPORT = 15 * MINUTE;
 
 function explainFailure(error) {
-  if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') throw new Refusal('too_large');
+  if (error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.name === 'AbortError') {
+    throw new Refusal('too_large');
+  }
   throw Object.assign(error, { code: error.code ?? error.cause });
 }
 
@@ -27,12 +29,15 @@ export async function importRoutes(app) {
     // The connection is silent while a large file is worked through.
     request.socket.setTimeout?.(LONGEST_IMPORT);
     const context = { options, user: request.user, mails: Boolean(app.mailer), ...app.time() };
-    const { report, refusal } = await runImport({
-      databaseUrl: app.database.url,
-      kind,
-      bytes,
-      context,
-    }).catch(explainFailure);
+    const { report, refusal } = await runImport(
+      {
+        databaseUrl: app.database.url,
+        kind,
+        bytes,
+        context,
+      },
+      AbortSignal.timeout(LONGEST_IMPORT),
+    ).catch(explainFailure);
     if (refusal) throw new Refusal(refusal.code, refusal);
     if (kind !== 'users' || !options.commit) return report;
     const { invited = [], ...rest } = report;

@@ -16,7 +16,7 @@ const RETENTION = [
   'jangka waktu penyimpanan',
 ];
 const retention = (suffix) => RETENTION.map((name) => `${name} ${suffix}`).join();
-const LIKE_A_CODE = /^[\p{L}\d./-]+( [\d.]{1,5})*$/u;
+const LIKE_A_CODE = /^\S*[^\s,:]( [\d.]{1,5})*$/;
 
 export const categories = {
   columns: {
@@ -43,7 +43,7 @@ export const categories = {
   },
   required: () => ['code', 'name'],
   isRecord: (values) =>
-    LIKE_A_CODE.test(values.code) && Boolean(values.name || /^\S*\d\S*$/.test(values.code)),
+    LIKE_A_CODE.test(values.code) && Boolean(values.name || /\d/.test(values.code)),
   needed: { retention_years: 1 },
   transact: administer,
 

@@ -1,4 +1,4 @@
-import { foldText } from '@warkat/rules';
+import { cleanLine, foldText } from '@warkat/rules';
 import { code, day, Fault, lookUp, mostly, orDash, text, whole, word } from '../tables/cells.js';
 import { names } from '../tables/headers.js';
 
@@ -29,6 +29,19 @@ function markings(cell) {
   return /[^\s\p{P}]/u.test(rest) ? new Fault('unknown_word') : found;
 }
 
+const CLOSING_DATE =
+  /,? (?:[/-] |(?:tgl|tanggal)[.: ]*)?(\d\d?[-/. ](?:\d\d?|[a-z]+)[-/. ]\d{2,4})$/i;
+
+/** "B/12/I/2024 tgl. 2 Januari 2024" */
+function numberAndDate(cell, context) {
+  const line = cleanLine(String(cell));
+  const found = CLOSING_DATE.exec(line);
+  const letter_date = found ? day(found[1], context) : new Fault('unreadable_date');
+  return letter_date instanceof Fault
+    ? letter_date
+    : { number: line.slice(0, found.index), letter_date };
+}
+
 const box = word([
   ['inbox', 'surat masuk, masuk, inbox, incoming'],
   ['outbox', 'surat keluar, keluar, outbox, outgoing'],
@@ -43,15 +56,19 @@ export const LETTER_COLUMNS = {
   },
   number: {
     names: names(
-      'nomor surat, nomor surat masuk, nomor surat keluar, nomor naskah, letter number, number',
+      'nomor surat, nomor surat masuk, nomor surat keluar, nomor naskah, nomor dan tanggal surat nomor, letter number, number',
     ),
     vague: names('nomor'),
     fits: mostly((value) => value.includes('/')),
     read: code,
   },
+  number_and_date: {
+    names: names('nomor dan tanggal surat, nomor/tanggal surat, nomor dan tanggal, nomor/tanggal'),
+    read: numberAndDate,
+  },
   letter_date: {
     names: names(
-      'tanggal surat, tanggal naskah, tertanggal, letter date, tanggal, tanggal kirim, tanggal keluar, date',
+      'tanggal surat, tanggal naskah, tertanggal, nomor dan tanggal surat tanggal, letter date, tanggal, tanggal kirim, tanggal keluar, date',
     ),
     read: day,
   },
@@ -95,7 +112,7 @@ export const LETTER_COLUMNS = {
   },
   classification: {
     names: names(
-      'klasifikasi keamanan, klasifikasi, klasifikasi surat, kerahasiaan, classification, sifat, sifat surat',
+      'klasifikasi keamanan, klasifikasi, klasifikasi surat, kerahasiaan, tingkat keamanan, classification, sifat, sifat surat',
     ),
     read: orDash(markings),
   },

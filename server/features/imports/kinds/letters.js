@@ -17,11 +17,20 @@ function boxOf({ name }, options) {
   return incoming ? 'inbox' : 'outbox';
 }
 
+/** The most guarded that the row's markings give. "Rahasia" also counts under a header that is not known. */
+function classificationOf({ classification, priority }, cells) {
+  if (!classification && cells.some((cell) => /^(sangat )?rahasia$/i.test(cell)))
+    return 'confidential';
+  const marked = [classification?.classification, priority?.classification];
+  return CLASSIFICATIONS.findLast((level) => marked.includes(level));
+}
+
 export const letters = {
   columns: LETTER_COLUMNS,
   required: ({ sheet, places }, options) => [
-    'number',
-    'received_date' in places ? 'received_date' : 'letter_date',
+    ...('number_and_date' in places
+      ? ['number_and_date']
+      : ['number', 'received_date' in places ? 'received_date' : 'letter_date']),
     PARTY[boxOf(sheet, options)],
     'subject',
   ],
@@ -54,14 +63,13 @@ export const letters = {
   },
 
   /** A book with one date column gives that date for both. */
-  complete: ({ classification, priority, ...fields }, { options }, sheet) => ({
+  complete: ({ number_and_date, ...fields }, { options }, { sheet, cells }) => ({
     letter_date: fields.received_date,
-    received_date: fields.letter_date,
+    received_date: fields.letter_date ?? number_and_date?.letter_date,
     ...fields,
-    classification: CLASSIFICATIONS.findLast((level) =>
-      [classification, priority].some((marks) => marks?.classification === level),
-    ),
-    priority: priority?.priority ?? classification?.priority,
+    ...number_and_date,
+    classification: classificationOf(fields, cells),
+    priority: fields.priority?.priority ?? fields.classification?.priority,
     box: fields.box ?? boxOf(sheet, options),
     category_id: fields.category_id ?? options.category_id,
   }),

@@ -10,6 +10,8 @@ export class Fault {
   }
 }
 
+const WHOLE_NUMBER =
+  /^([1-9]\d{0,2}(?:[., ]\d{3})+|\d+)(?:[.,]0{0,2})? ?(?:tahun|thn?\.?|years?)?$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL)!)$/;
 
 /** Reads a cell with `reader`, unless it is empty or was spoilt on its way into the file. */
@@ -20,8 +22,9 @@ export function readCell(cell, reader, context) {
 }
 
 /** Offices write a dash for "none". */
+export const isDash = (cell) => /^[-–—]+$/.test(cell);
 export const orDash = (reader) => (cell, context) =>
-  /^[-–—]+$/.test(cell) ? undefined : reader(cell, context);
+  isDash(cell) ? undefined : reader(cell, context);
 
 export const text = String;
 
@@ -34,8 +37,8 @@ export function code(cell) {
 }
 
 export const whole = orDash((cell) => {
-  const digits = /^(\d+)(?:[.,]0{0,2})? *(?:tahun|thn?\.?|years?)?$/i.exec(cell)?.[1];
-  return digits ? Number(digits) : new Fault('malformed');
+  const digits = WHOLE_NUMBER.exec(foldText(String(cell)))?.[1];
+  return digits ? Number(digits.replace(/\D/g, '')) : new Fault('malformed');
 });
 
 export const day = orDash((cell, { monthFirst }) => {

@@ -1,5 +1,6 @@
 import { LIMITS, Refusal } from '@warkat/rules';
 import { readSheets } from '../files/sheets.js';
+import { isDash } from './cells.js';
 import { dividesHeader, headerCounter, labelColumns, names, placeFields } from './headers.js';
 import { numbersColumns, withoutTrimmings } from './trimmings.js';
 
@@ -80,7 +81,7 @@ function dataRows(kind, { rows, places, labels, sheet }) {
     }));
   // Books are often numbered ahead, down to the foot of the page.
   return withoutTrimmings(read, kind.isRecord).filter(({ values }) =>
-    placed.some(([field]) => values[field] && field !== 'agenda_number'),
+    placed.some(([field]) => values[field] && !isDash(values[field]) && field !== 'agenda_number'),
   );
 }
 
