@@ -20,6 +20,7 @@ export const ERRORS = {
   wrong_state: [409, 'The letter has moved on, so this can no longer be done.'],
   no_such_form: [409, 'This form does not exist for this kind of letter.'],
   stale_version: [409, 'The letter has changed since you opened it.'],
+  unit_changed: [409, 'This letter was written for another work unit than yours.'],
   uploads_unfinished: [409, 'Finish or remove the unfinished uploads first.'],
   key_reused: [409, 'This Idempotency-Key was used for another call.'],
   number_taken: [

@@ -18,6 +18,7 @@ export const LIMITS = {
   fileText: 300_000,
   filePagesRead: 500,
   pageSize: 25,
+  recheck: 1000,
   jsonBytes: 1 * MB,
   retryKey: 200,
   unitCode: 10,

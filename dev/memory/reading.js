@@ -7,6 +7,7 @@ import {
   LIMITS,
   listSchema,
   parse,
+  recheckSchema,
   Refusal,
 } from '@warkat/rules';
 import { member } from './access.js';
@@ -30,9 +31,8 @@ function readCounts(call) {
   };
 }
 
-function readBatch(call) {
-  const { store, user, query } = call;
-  const { ids } = parse(batchSchema, { ids: query.ids?.split(',') });
+function readBatch(call, { ids } = parse(batchSchema, { ids: call.query.ids?.split(',') })) {
+  const { store, user } = call;
   const isSeen = (id) => sees(user, store.letters.get(id));
   const letters = ids.filter(isSeen).map((id) => viewOf(call, store.letters.get(id)));
   return {
@@ -56,6 +56,10 @@ function findDuplicates(call) {
 
 export const readingCalls = {
   'GET /counts': member(readCounts),
+  'POST /letters/recheck': member((call) => {
+    const { items: _letters, ...verdict } = readBatch(call, parse(recheckSchema, call.body));
+    return verdict;
+  }),
   'GET /dispositions': member((call) => {
     const { status, cursor } = parse(givenSchema, call.query);
     return fallingPage(givenTasks(call, status), cursor);

@@ -72,6 +72,7 @@ function create(call) {
   const { store, user, body } = call;
   if (!writesLetters(user)) throw new Refusal('not_allowed');
   const input = parse(creationSchema, body);
+  if (input.for_unit_id && input.for_unit_id !== user.unit_id) throw new Refusal('unit_changed');
   const id = input.id ?? newId();
 
   const made = atomically(call, id, (earlier) => {

@@ -67,6 +67,8 @@ export const creationSchema = object({
   id: id(),
   direction: choice(DIRECTIONS).required('required'),
   reply_to_id: id().default(null),
+  // A letter that waited on a phone must not land in a unit that its author has moved to since.
+  for_unit_id: id(),
   coming_files: comingFiles,
 });
 
@@ -84,6 +86,11 @@ export const taskSchema = object({ disposition_id: id().required('required'), no
 export const uploadSchema = object({
   id: id(),
   file_name: line(LIMITS.fileName).required('required'),
+});
+export const openingSchema = object({
+  seconds_ago: whole(0, 2 ** 31 - 1)
+    .required('required')
+    .default(0),
 });
 export const shareSchema = object({ attachment_id: id() });
 

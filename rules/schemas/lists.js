@@ -33,6 +33,8 @@ export const givenSchema = object({
 
 export const batchSchema = object({ ids: ids(LIMITS.pageSize).required('required') });
 
+export const recheckSchema = object({ ids: ids(LIMITS.recheck).required('required') });
+
 export const duplicatesSchema = object({
   sender_external: line(LIMITS.partyName).required('required'),
   number: line(LIMITS.senderNumber).required('required'),

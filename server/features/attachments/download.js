@@ -1,6 +1,7 @@
 import parseRange from 'range-parser';
-import { Refusal } from '@warkat/rules';
+import { openingSchema, parse, Refusal } from '@warkat/rules';
 import { jsonRow, sql } from '../../database/sql.js';
+import { later, SECOND } from '../../durations.js';
 import { readAsUser } from '../../http/access.js';
 import { asDownload } from '../../http/download.js';
 import { idParam } from '../../http/params.js';
@@ -26,11 +27,25 @@ function rangeOf(request, reply, size) {
   return ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
 }
 
-export async function downloadAttachment(request, reply) {
+async function findFile(request) {
   const file = JSON.parse(
     await readAsUser(request, () => visibleFile(idParam(request, 'no_access'))),
   );
   if (!file) throw new Refusal('no_access');
+  return file;
+}
+
+/** A phone tells of a downloaded file that was opened on it, perhaps while it was offline. */
+export async function reportOpening(request) {
+  const file = await findFile(request);
+  const { user, server } = request;
+  const now = later(server.time().now, -parse(openingSchema, request.body).seconds_ago * SECOND);
+  await recordOpening(server.database, { user, now }, file.letter, file.id);
+  return {};
+}
+
+export async function downloadAttachment(request, reply) {
+  const file = await findFile(request);
   const { user, server } = request;
   const range = rangeOf(request, reply, file.size);
   await recordOpening(server.database, { user, ...server.time() }, file.letter, file.id);

@@ -4,7 +4,7 @@ import { access } from '../../http/access.js';
 import { idParam } from '../../http/params.js';
 import { changeLetter } from '../letters/change.js';
 import { updateLetter } from '../letters/store.js';
-import { downloadAttachment } from './download.js';
+import { downloadAttachment, reportOpening } from './download.js';
 import { detachFiles } from './records.js';
 import { sweepFiles } from './sweep.js';
 import { uploadAttachment } from './upload.js';
@@ -24,6 +24,7 @@ export async function attachmentRoutes(app) {
     { ...access('member', { readsAsUser: true }), compress: false },
     downloadAttachment,
   );
+  app.post('/attachments/:id/openings', access('member', { readsAsUser: true }), reportOpening);
 
   app.every(10 * MINUTE, async () => {
     await sweepFiles(app);

@@ -52,7 +52,9 @@ export const changeLetter = (action, schema, act) => async (request) => {
     if (!name) return concludeChange(change, id);
     checkAction(name, user, letter);
     const input = schema ? parse(schema, request.body, { today }) : {};
-    if ('version' in input && input.version !== letter.version) throw new Refusal('stale_version');
+    if ('version' in input && input.version !== letter.version) {
+      throw new Refusal('stale_version', { details: { version: letter.version } });
+    }
     return concludeChange(change, id, await act({ ...change, input, nextState: ACTIONS[name].to }));
   });
 };

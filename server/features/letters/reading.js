@@ -4,10 +4,11 @@ import {
   isConfidential,
   listSchema,
   parse,
+  recheckSchema,
   Refusal,
 } from '@warkat/rules';
 import { onePage, pageLimit } from '../../database/paging.js';
-import { jsonRows, sql } from '../../database/sql.js';
+import { jsonRow, jsonRows, sql } from '../../database/sql.js';
 import { readAsUser, sendJson } from '../../http/access.js';
 import { isTaskFilter, tasksPage } from '../dispositions/lists.js';
 import { searchPage } from '../search/page.js';
@@ -16,7 +17,7 @@ import { countsJson } from './counts.js';
 import { boxPage } from './lists.js';
 import { listOpenings, recordOpening } from './openings.js';
 import { letterJson, loadLetter, present, rowColumns } from './view.js';
-import { visible } from './visibility.js';
+import { ownCopy, visible } from './visibility.js';
 
 export const listLetters = sendJson((request, { today }) => {
   const query = parse(listSchema, request.query);
@@ -52,6 +53,15 @@ export async function readBatch(request) {
     refused_ids: asked.filter(({ letter }) => !letter).map(({ id }) => id),
   };
 }
+
+/** Of the letters that a phone holds, those that it no longer may. */
+export const recheckLetters = sendJson((request) => {
+  const { ids } = parse(recheckSchema, request.body);
+  return jsonRow(sql`
+    select coalesce(json_agg(asked.id) filter (where c.confidential), '[]') as confidential_ids,
+      coalesce(json_agg(asked.id) filter (where c.id is null), '[]') as refused_ids
+    from unnest(${ids}::uuid[]) asked (id) left join lateral (${ownCopy(sql`asked.id`)}) c on true`);
+});
 
 /** Letters that the unit has already registered from this sender under this number. */
 export const findDuplicates = sendJson((request) => {

@@ -10,6 +10,7 @@ import {
   readCounts,
   readLetter,
   readOpenings,
+  recheckLetters,
 } from './reading.js';
 import { dropOldRetryKeys } from './retry-keys.js';
 import { createLetter, deleteDraft, reviseLetter } from './writing.js';
@@ -21,6 +22,7 @@ export async function letterRoutes(app) {
   app.get('/counts', reader, readCounts);
   app.get('/letters', reader, listLetters);
   app.get('/letters/batch', reader, readBatch);
+  app.post('/letters/recheck', reader, recheckLetters);
   app.get('/letters/duplicates', reader, findDuplicates);
   app.get('/letters/:id', reader, readLetter);
   app.get('/letters/:id/openings', member, readOpenings);

@@ -89,6 +89,8 @@ async function insertRegistered(change, row, fields) {
 export async function createLetter(request) {
   if (!writesLetters(request.user)) throw new Refusal('not_allowed');
   const input = parse(creationSchema, request.body);
+  if (input.for_unit_id && input.for_unit_id !== request.user.unit_id)
+    throw new Refusal('unit_changed');
   const id = input.id ?? randomUUID();
 
   return withLetter(request, { id }, async (change) => {
