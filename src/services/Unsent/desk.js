@@ -1,0 +1,93 @@
+// What the Compose, Register and Scan screens do to unsent work.
+import { attachmentType, cleanLine, LIMITS } from '@warkat/rules';
+import { asSaved, newEntry, rebased, withoutFile, withoutNewestWork, withTyping } from './entry';
+
+/** The end of an overlong name is kept, since it holds the file's extension. */
+const tidyName = (name) => [...cleanLine(name)].slice(-LIMITS.fileName).join('') || '-';
+
+export function openDesk({ tray, courier, device, user }) {
+  async function seal(bytes) {
+    const blob = device.randomId();
+    await tray.writeBlob(blob, bytes);
+    return blob;
+  }
+
+  async function sealFile({ name, bytes }) {
+    const mime = attachmentType(bytes, bytes.length);
+    const blob = await seal(bytes);
+    return {
+      id: blob,
+      blob,
+      file_name: tidyName(name),
+      size_bytes: bytes.length,
+      mime,
+      stage: 'typed',
+    };
+  }
+
+  const set = (id, fields) => tray.update(id, (entry) => ({ ...entry, ...fields(entry) }));
+
+  /** Adds a photographed page to the scan, or puts it in the place of the page `retaken`. */
+  async function addPage(id, { bytes, width, height }, retaken) {
+    const page = { blob: await seal(bytes), width, height, turns: 0 };
+    await set(id, ({ pages }) => ({
+      pages: pages.some(({ blob }) => blob === retaken)
+        ? pages.map((old) => (old.blob === retaken ? page : old))
+        : [...pages, page],
+    }));
+  }
+
+  return {
+    hold: tray.hold,
+    get: tray.get,
+    readBlob: tray.readBlob,
+    retryFile: courier.retryFile,
+    addPage,
+
+    /** The work on a letter: what is already there, or else a start from `{ version, values }`. */
+    entryFor(letterId, start) {
+      const known = tray.all().find((entry) => entry.letterId === letterId);
+      return known
+        ? rebased(known, start)
+        : newEntry({ id: device.randomId(), letterId, ...start });
+    },
+
+    type: (id, values) =>
+      tray.update(id, (entry) => withTyping(entry, { values }), { announce: false }),
+    removeFile: (id, fileId) => tray.update(id, (entry) => withoutFile(entry, fileId)),
+    discard: (id) => tray.update(id, withoutNewestWork),
+    dropUpload: (id, fileId) =>
+      set(id, ({ files }) => ({ files: files.filter((file) => file.id !== fileId) })),
+    dismissReceipt: (id) => set(id, () => ({ receipt: null })),
+    arrangePages: (id, arrange) => set(id, ({ pages }) => ({ pages: arrange(pages) })),
+
+    async addFile(id, file, alsoSet) {
+      const sealed = await sealFile(file);
+      await set(id, ({ files }) => ({ files: [...files, sealed], ...alsoSet }));
+    },
+
+    /** Android may end the app while the camera is open, so the photo's place is noted first. */
+    async photograph(id, retaken = null) {
+      await set(id, () => ({ atCamera: { retaken } }));
+      try {
+        const photo = await device.takePhoto();
+        if (photo) await addPage(id, photo, retaken);
+      } finally {
+        await set(id, () => ({ atCamera: null }));
+      }
+    },
+
+    async placeRecoveredPhoto(photo) {
+      for (const { id, atCamera } of tray.all().filter((entry) => entry.atCamera)) {
+        if (photo) await addPage(id, photo, atCamera.retaken);
+        await set(id, () => ({ atCamera: null }));
+      }
+    },
+
+    /** Saves the form, which is safe from here on, and gives the outcome of the courier's first try. */
+    async save(id, values) {
+      await tray.update(id, (entry) => asSaved(withTyping(entry, { values }), user().unit_id));
+      return courier.send(id, { insist: true });
+    },
+  };
+}
