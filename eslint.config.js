@@ -44,7 +44,11 @@ module.exports = [
     // The phone keeps no log, so that no letter can reach one.
     rules: { ...mayNotImport(tooling, server, device), 'no-console': 'error' },
   },
-  { files: ['index.js'], rules: mayNotImport(tooling, server) },
+  {
+    files: ['index.js'],
+    languageOptions: { globals: { process: 'readonly' } },
+    rules: mayNotImport(tooling, server),
+  },
   { files: ['server/**/*.js'], rules: mayNotImport(tooling, app) },
   { files: ['rules/**/*.js'], rules: mayNotImport(tooling, app, server) },
 ];

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Menu } from 'react-native-paper';
+import { useOnline } from '../context/ServicesContext';
+import { useBusyPress } from '../utils/useBusyPress';
+import { IconButton } from './Button';
+import { Spinner } from './Icon';
+import { OfflineReason } from './PageBody';
+
+const ROUNDED = { borderRadius: 20 };
+
+/** A header's menu. `items` are `{ label, icon, onPress, needsServer }`; falsy ones are left out. */
+export function MoreMenu({ label, icon = 'ellipsis-vertical', items }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const [open, setOpen] = useState(false);
+  const [choose, busy] = useBusyPress((item) => {
+    setOpen(false);
+    return item.onPress();
+  });
+  const offered = items.filter(Boolean);
+  if (!offered.length) return null;
+  if (busy)
+    return (
+      <View className="w-11">
+        <Spinner tone="on-ink" />
+      </View>
+    );
+
+  const name = label ?? t('common.more');
+  const button = (
+    <IconButton label={name} icon={icon} tone="on-ink" onPress={() => setOpen(true)} />
+  );
+  if (!open) return button;
+  return (
+    <Menu
+      visible
+      anchor={button}
+      anchorPosition="bottom"
+      onDismiss={() => setOpen(false)}
+      overlayAccessibilityLabel={t('common.dismiss')}
+      contentStyle={ROUNDED}
+    >
+      <View role="menu" aria-label={name}>
+        {offered.map((item) => (
+          <Menu.Item
+            key={item.label}
+            title={item.label}
+            leadingIcon={item.icon}
+            disabled={item.needsServer && !online}
+            onPress={() => choose(item)}
+          />
+        ))}
+      </View>
+      <View className="max-w-64 px-3">
+        {offered.some((item) => item.needsServer) && <OfflineReason />}
+      </View>
+    </Menu>
+  );
+}

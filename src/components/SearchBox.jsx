@@ -1,0 +1,48 @@
+import { LIMITS } from '@warkat/rules';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { useSettled } from '../utils/useSettled';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+
+/** `onSearch` hears the text when the user pauses, or undefined when there is none. */
+export function SearchBox({ label, onSearch, pause, onCard }) {
+  const { t } = useTranslation();
+  const { colors } = usePalette();
+  const [text, setText] = useState('');
+  const search = useSettled(text.trim(), pause);
+  useEffect(() => onSearch(search || undefined), [onSearch, search]);
+
+  return (
+    <View
+      className={`min-h-11 flex-row items-center gap-2.5 rounded-full pl-4 ${onCard ? 'bg-well' : 'bg-card'}`}
+    >
+      <Icon name="search-outline" tone="soft" size={20} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.soft}
+        value={text}
+        onChangeText={setText}
+        maxLength={LIMITS.searchText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="min-h-11 min-w-0 flex-1 rounded-full text-[15px] text-strong outline-none"
+      />
+      {text ? (
+        <IconButton
+          label={t('common.clearSearch')}
+          icon="close-circle"
+          tone="soft"
+          onPress={() => setText('')}
+        />
+      ) : (
+        <View />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import { MotiView } from 'moti';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDiscardQuestion } from '../utils/useDiscardQuestion';
+import { IconButton } from './Button';
+import { COLUMN } from './Page';
+import { Words } from './Words';
+
+const SHRINKS = { flexShrink: 1 };
+const FRAME = { ...SHRINKS, justifyContent: 'flex-end' };
+const TypedContext = createContext();
+
+/** A short form that rises from the bottom, and is open while it is mounted. */
+function Sheet({ title, onClose, children }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const mayDiscard = useDiscardQuestion();
+  const typed = useRef(false);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function close() {
+    if (typed.current) mayDiscard().then((agreed) => agreed && onClose());
+    else onClose();
+  }
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={close}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={{ justifyContent: 'flex-end', marginTop: top + 16, marginBottom: keyboard }}
+        contentContainerStyle={FRAME}
+      >
+        <MotiView
+          style={SHRINKS}
+          from={{ translateY: 60 }}
+          animate={{ translateY: 0 }}
+          transition={{ type: 'timing', duration: 160 }}
+        >
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            className={`${COLUMN} shrink rounded-t-[28px] bg-card`}
+            style={{ paddingBottom: keyboard ? 0 : bottom }}
+          >
+            <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line" />
+            <View className="flex-row items-center pl-[18px] pr-2">
+              <Words role="heading" look="title" className="flex-1">
+                {title}
+              </Words>
+              <IconButton label={t('common.close')} icon="close" tone="soft" onPress={close} />
+            </View>
+            <TypedContext value={typed}>{children}</TypedContext>
+          </View>
+        </MotiView>
+      </Modal>
+    </Portal>
+  );
+}
+
+/** What a sheet holds. `top` and `actions` stay in view. With something `typed`, closing asks first. */
+export function SheetBody({ top, actions, typed = false, children }) {
+  const sheetTyped = useContext(TypedContext);
+  useEffect(() => {
+    sheetTyped.current = typed;
+  }, [sheetTyped, typed]);
+
+  return (
+    <>
+      {top && <View className="gap-2 px-[18px] pb-2">{top}</View>}
+      <ScrollView
+        className="shrink grow-0"
+        contentContainerClassName="gap-4 px-[18px] pb-4 pt-1"
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      >
+        {children}
+      </ScrollView>
+      {actions && <View className="gap-2 px-[18px] pb-4 pt-2">{actions}</View>}
+    </>
+  );
+}
+
+/**
+ * Makes a sheet around `Body`, whose state then lives inside the portal, where typing is not delayed.
+ * `title` is the key of a text, or picks one from the props.
+ */
+export function sheetOf(title, Body) {
+  return function TitledSheet(props) {
+    const { t } = useTranslation();
+    return (
+      <Sheet title={t(typeof title === 'function' ? title(props) : title)} onClose={props.onClose}>
+        <Body {...props} />
+      </Sheet>
+    );
+  };
+}

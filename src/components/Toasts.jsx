@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { Remark } from './Notice';
+
+// It lies below the header's buttons, and taps pass through it.
+function Bubble({ tone, isVisible, text1, text2 }) {
+  if (!isVisible) return null;
+  return (
+    <View className="pointer-events-none w-[92%] max-w-lg rounded-2xl border border-line bg-card">
+      <Remark tone={tone} title={text2} text={text1} />
+    </View>
+  );
+}
+
+const KINDS = {
+  success: (toast) => <Bubble tone="accent" {...toast} />,
+  info: (toast) => <Bubble tone="info" {...toast} />,
+  error: (toast) => <Bubble tone="danger" {...toast} />,
+};
+
+export function Toasts() {
+  return (
+    <Toast
+      config={KINDS}
+      topOffset={useSafeAreaInsets().top + 68}
+      visibilityTime={3000}
+      swipeable={false}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFeedback } from '../../utils/useFeedback';
+import { Icon } from '../Icon';
+import { Words } from '../Words';
+
+/** What a control needs of its form. The label is the field's own unless one is given. */
+export function useField({ form, name, label }) {
+  const { t } = useTranslation();
+  return {
+    label: label ?? t(`fields.${name}`),
+    value: form.values[name],
+    fault: form.errors[name],
+    setValue: (value) => form.setFieldValue(name, value),
+  };
+}
+
+/** A control with its label above, and its fault or hint below. */
+export function Field({ label, fault, hint, optional, children }) {
+  const { t } = useTranslation();
+  const { faultText } = useFeedback();
+  return (
+    <View className="gap-1.5">
+      <Words look="label" className="px-1">
+        {label}
+        {optional && <Words look="small" tone="soft">{` ${t('common.optional')}`}</Words>}
+      </Words>
+      {children}
+      {fault ? (
+        <View role="alert" className="flex-row gap-1.5 px-1">
+          <Icon name="alert-circle" tone="danger" size={17} />
+          <Words look="label" tone="danger" className="flex-1">
+            {faultText(fault)}
+          </Words>
+        </View>
+      ) : (
+        Boolean(hint) && (
+          <Words look="small" tone="soft" className="px-1">
+            {hint}
+          </Words>
+        )
+      )}
+    </View>
+  );
+}
+
+export const wellOf = (fault) =>
+  `min-h-12 flex-row items-center rounded-3xl border bg-card ${fault ? 'border-danger' : 'border-line'}`;

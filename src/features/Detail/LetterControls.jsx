@@ -1,0 +1,85 @@
+import { isConfidential, isRegistered } from '@warkat/rules';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { MoreMenu } from '../../components/MoreMenu';
+import { OfflineReason } from '../../components/PageBody';
+import { useUser } from '../../context/ServicesContext';
+
+// The server says which actions a user has. These tables say only how each is offered.
+
+/** The last of those that a letter has is its main button. */
+const BUTTONS = {
+  reply: { offline: true },
+  edit: { offline: true },
+  read: { icon: 'mail-open-outline' },
+  take_back: { quiet: true },
+  unarchive: { quiet: true },
+  archive: { icon: 'archive-outline' },
+  return: {},
+  dispose: { icon: 'arrow-redo' },
+  done: { icon: 'checkmark-circle' },
+  submit: { icon: 'arrow-up-circle' },
+  approve: { icon: 'paper-plane' },
+};
+
+export const buttonsOf = (letter) =>
+  Object.keys(BUTTONS).filter((action) => letter.actions.includes(action));
+
+export function LetterButtons({ letter, run, quiet }) {
+  const { t } = useTranslation();
+  const actions = buttonsOf(letter);
+  return (
+    <>
+      {actions.length > 0 && <OfflineReason />}
+      {actions.map((action, place) => {
+        const main = place === actions.length - 1 && !quiet && !BUTTONS[action].quiet;
+        return (
+          <Button
+            key={action}
+            label={t(`actions.${action}`)}
+            icon={main ? BUTTONS[action].icon : undefined}
+            look={main ? 'main' : 'quiet'}
+            needsServer={!BUTTONS[action].offline}
+            className={main ? 'grow-[8]' : 'grow'}
+            onPress={run[action]}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+export function LetterMenus({ letter, run }) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const may = (action) => letter.actions.includes(action);
+  const item = (action, icon, more) => ({
+    label: t(`actions.${action}`),
+    icon,
+    needsServer: true,
+    onPress: run[action],
+    ...more,
+  });
+
+  const forms = [
+    !isRegistered(letter) &&
+      !letter.imported &&
+      item(
+        'letter_pdf',
+        'document-text-outline',
+        !letter.number && { label: t('actions.preview') },
+      ),
+    letter.incoming && item('sheet_pdf', 'reader-outline'),
+  ];
+  const others = [
+    may('correct') && item('correct', 'create-outline', { needsServer: false }),
+    role === 'head' && isConfidential(letter) && item('openings', 'eye-outline'),
+    may('delete') && item('delete', 'trash-outline'),
+  ];
+  return (
+    <>
+      {may('print') && <MoreMenu label={t('viewer.print')} icon="print-outline" items={forms} />}
+      <MoreMenu items={others} />
+    </>
+  );
+}

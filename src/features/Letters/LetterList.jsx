@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList, useRows } from '../../components/list/PagedList';
+import { Notice } from '../../components/Notice';
+import { useAccount, useOnline } from '../../context/ServicesContext';
+import {
+  useChangeLetterMutation,
+  useLettersInfiniteQuery,
+} from '../../services/Letters/lettersApi';
+import { useFeedback } from '../../utils/useFeedback';
+import { useSaved } from '../Saved/useSaved';
+import { LetterRow } from './LetterRow';
+
+/** The saved rows show at once, and stay if the server does not answer. */
+function useLetterRows(params) {
+  const { letters } = useAccount();
+  const online = useOnline();
+  const query = useLettersInfiniteQuery(params);
+  const fetched = useRows(query);
+  const asked = JSON.stringify(params);
+  const readSaved = useCallback(() => letters.readList(JSON.parse(asked)), [letters, asked]);
+  const saved = useSaved(readSaved, !fetched && (!params.q || !online));
+  return { query, rows: fetched ?? saved };
+}
+
+/** The letters that `params` ask for. `empty` is `{ icon, title, hint }`. */
+export function LetterList({ params, header, empty }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { failed } = useFeedback();
+  const [changeLetter] = useChangeLetterMutation();
+  const { query, rows } = useLetterRows(params);
+  const shown = useRef();
+  shown.current = rows;
+
+  const open = useCallback(
+    (id) => {
+      const ids = shown.current.map((row) => row.id);
+      navigation.navigate('Letter', { id, following: ids.slice(ids.indexOf(id) + 1) });
+    },
+    [navigation],
+  );
+  const read = useCallback(
+    (id) => changeLetter({ id, path: '/read' }).unwrap().catch(failed),
+    [changeLetter, failed],
+  );
+  const renderItem = useCallback(
+    ({ item }) => <LetterRow letter={item} search={params.q} onOpen={open} onRead={read} />,
+    [params.q, open, read],
+  );
+
+  const nothing = params.q
+    ? { icon: 'search-outline', title: t('search.none'), hint: t('search.noneHint') }
+    : empty;
+  return (
+    <PagedList
+      query={query}
+      rows={rows}
+      renderItem={renderItem}
+      header={header}
+      empty={<Notice {...nothing} />}
+    />
+  );
+}

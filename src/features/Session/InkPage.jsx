@@ -1,0 +1,53 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logo from '../../../assets/logo.png';
+import { Remark } from '../../components/Notice';
+import { Words } from '../../components/Words';
+import { useFeedback } from '../../utils/useFeedback';
+
+/** The page before or between sessions: a light card on ink, under the logo. */
+export function InkPage({ title, failure, top, foot, children }) {
+  const { t } = useTranslation();
+  const { failureText } = useFeedback();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-ink"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={130}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View className="min-h-16 flex-row justify-end p-4 pb-0">{top}</View>
+        <View className="w-full max-w-md grow justify-center gap-7 self-center px-5 pb-6">
+          <View className="items-center gap-1">
+            <Image
+              source={logo}
+              accessibilityLabel=""
+              style={{ width: 84, height: 84, marginBottom: 10 }}
+            />
+            <Words look="display" tone="on-ink">
+              {t('app.name')}
+            </Words>
+            <Words tone="on-ink-soft" className="text-center">
+              {t('app.tagline')}
+            </Words>
+          </View>
+          <View className="gap-3.5 rounded-[28px] bg-page p-[18px]">
+            <Words role="heading" look="headline" className="text-center">
+              {title}
+            </Words>
+            {failure && <Remark tone="danger" text={failureText(failure)} />}
+            {children}
+          </View>
+        </View>
+        <View className="min-h-14 items-center px-5">{foot}</View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}

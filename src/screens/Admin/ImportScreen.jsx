@@ -1,0 +1,122 @@
+import { LIMITS, Refusal } from '@warkat/rules';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useForm } from '../../components/form/useForm';
+import { Spinner } from '../../components/Icon';
+import { Remark } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
+import { Words } from '../../components/Words';
+import { useConfirm } from '../../context/ConfirmContext';
+import { useDevice } from '../../context/ServicesContext';
+import { ImportOptions } from '../../features/Import/ImportOptions';
+import { ImportReport } from '../../features/Import/ImportReport';
+import { InvitationsCard } from '../../features/Import/InvitationsCard';
+import { FileLine } from '../../features/Letters/FileLine';
+import { useImportFileMutation } from '../../services/Admin/adminApi';
+import { useFeedback } from '../../utils/useFeedback';
+import { useSettled } from '../../utils/useSettled';
+
+const NO_OPTIONS = { box: 'inbox', category: null, retention_years: '', role: null, unit_id: null };
+const paramsOf = ({ category, ...others }) => ({ ...others, category_id: category?.id });
+
+/** `kind` is users, categories or letters. A file is previewed anew whenever an option changes. */
+export function ImportScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { kind } = route.params;
+  const device = useDevice();
+  const confirm = useConfirm();
+  const { failureText } = useFeedback();
+  const [file, setFile] = useState(null);
+  const [report, setReport] = useState(null);
+  const [preview, previewed] = useImportFileMutation();
+  const [commit, { data: outcome }] = useImportFileMutation();
+  if (previewed.data && previewed.data !== report) setReport(previewed.data);
+
+  const form = useForm({
+    initialValues: NO_OPTIONS,
+    async onSubmit(options) {
+      const agreed = await confirm(t('questions.import', { returnObjects: true, n: report.ready }));
+      if (agreed)
+        await commit({ kind, file, params: { ...paramsOf(options), commit: true } }).unwrap();
+    },
+  });
+  const options = useSettled(form.values, 500);
+  useEffect(() => {
+    if (file) preview({ kind, file, params: paramsOf(options) });
+  }, [kind, file, options, preview]);
+
+  async function pick() {
+    const [picked] = await device.pickFiles({ types: ['*/*'], multiple: false });
+    if (picked?.size > LIMITS.importBytes) throw new Refusal('file_too_large');
+    if (picked)
+      setFile({ name: picked.name, bytes: await picked.read(), mime: 'application/octet-stream' });
+  }
+
+  if (outcome) {
+    const { added, problem_count, invitations = [] } = outcome;
+    return (
+      <Page title={t(`import.${kind}.title`)}>
+        <PageBody
+          actions={<Button label={t('common.done')} className="grow" onPress={navigation.goBack} />}
+        >
+          <Remark
+            tone={problem_count ? 'warning' : 'accent'}
+            text={t(problem_count ? 'import.partly' : 'import.wholly', {
+              n: added,
+              bad: problem_count,
+            })}
+          />
+          {invitations.length > 0 && <InvitationsCard invitations={invitations} />}
+          <ImportReport report={outcome} />
+        </PageBody>
+      </Page>
+    );
+  }
+
+  const ready =
+    previewed.isSuccess && options === form.values && report?.ready > 0 && !report.needs.length;
+  return (
+    <Page title={t(`import.${kind}.title`)}>
+      <PageBody
+        actions={
+          report && (
+            <Button
+              label={t('import.take', { n: report.ready })}
+              disabled={!ready}
+              needsServer
+              className="grow"
+              onPress={form.submit}
+            />
+          )
+        }
+      >
+        <Card>
+          {file ? (
+            <FileLine
+              file={{ file_name: file.name, size_bytes: file.bytes.length }}
+              tools={previewed.isLoading && <Spinner />}
+            />
+          ) : (
+            <Words tone="soft">{t(`import.${kind}.about`)}</Words>
+          )}
+          <ImportOptions kind={kind} form={form} report={report} />
+          <Button
+            label={t(file ? 'import.another' : 'import.choose')}
+            icon="attach"
+            look={file ? 'quiet' : 'main'}
+            needsServer
+            onPress={pick}
+          />
+        </Card>
+        {previewed.error ? (
+          <Remark tone="danger" text={failureText(previewed.error)} />
+        ) : (
+          report && <ImportReport report={report} />
+        )}
+      </PageBody>
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AddButton } from '../../components/list/AddButton';
+import { PagedList } from '../../components/list/PagedList';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { CountersSheet } from '../../features/Admin/CountersSheet';
+import { RecordCard } from '../../features/Admin/RecordCard';
+import { UnitSheet } from '../../features/Admin/UnitSheet';
+import { useAdminUnitsQuery } from '../../services/Admin/adminApi';
+import { indentOf, unitTree } from '../../utils/unitTree';
+import { dotted } from '../../utils/words';
+
+export function UnitsScreen() {
+  const { t } = useTranslation();
+  const query = useAdminUnitsQuery();
+  const units = query.data && unitTree(query.data);
+  const [editing, setEditing] = useState(null);
+  const [counting, setCounting] = useState(false);
+
+  return (
+    <Page title={t('units.title')}>
+      <PagedList
+        query={query}
+        rows={units}
+        empty={
+          <Notice icon="business-outline" title={t('units.empty')} hint={t('units.emptyHint')} />
+        }
+        renderItem={({ item: unit }) => (
+          <View style={indentOf(unit)}>
+            <RecordCard
+              record={unit}
+              title={unit.name}
+              detail={dotted(
+                unit.code,
+                unit.parent_name && t('units.under', { name: unit.parent_name }),
+              )}
+              onPress={() => setEditing({ unit })}
+            />
+          </View>
+        )}
+      />
+      <AddButton label={t('units.add')} onPress={() => setEditing({})} />
+      {editing && (
+        <UnitSheet
+          {...editing}
+          units={units ?? []}
+          onCounters={() => setCounting(true)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+      {counting && <CountersSheet {...editing} onClose={() => setCounting(false)} />}
+    </Page>
+  );
+}

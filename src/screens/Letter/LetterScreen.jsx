@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Remark } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
+import { Pending } from '../../components/Skeletons';
+import { AttachmentsCard } from '../../features/Detail/AttachmentsCard';
+import { HeadCard } from '../../features/Detail/HeadCard';
+import { buttonsOf, LetterButtons, LetterMenus } from '../../features/Detail/LetterControls';
+import { ThreadCard } from '../../features/Detail/ThreadCard';
+import { Timeline } from '../../features/Detail/Timeline';
+import { TraceCard } from '../../features/Detail/TraceCard';
+import { useCaptureGuard, useLetter, useMarkRead } from '../../features/Detail/useLetter';
+import { useLetterActions } from '../../features/Detail/useLetterActions';
+import { DispositionsCard } from '../../features/Dispositions/DispositionsCard';
+
+/** `following` are the letters after this one in the list that it was opened from. */
+export function LetterScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { id, following = [], justRegistered } = route.params;
+  const { letter, query } = useLetter(id);
+  const { run, sheet, acted } = useLetterActions(letter);
+  useMarkRead(letter, !justRegistered);
+  useCaptureGuard(letter);
+
+  if (!letter) {
+    return (
+      <Page title={t('letter.title')}>
+        <PageBody>
+          <Pending query={query} />
+        </PageBody>
+      </Page>
+    );
+  }
+
+  const offersNext = acted && following.length > 0;
+  const next = () =>
+    navigation.replace('Letter', { id: following[0], following: following.slice(1) });
+  const actions = (offersNext || buttonsOf(letter).length > 0) && (
+    <>
+      <LetterButtons letter={letter} run={run} quiet={offersNext} />
+      {offersNext && (
+        <Button label={t('letter.next')} icon="arrow-forward" className="grow-[8]" onPress={next} />
+      )}
+    </>
+  );
+
+  return (
+    <Page title={t('letter.title')} tools={<LetterMenus letter={letter} run={run} />}>
+      <PageBody actions={actions}>
+        {letter.return_note && (
+          <Remark tone="warning" title={t('letter.returnNote')} text={letter.return_note} />
+        )}
+        <HeadCard letter={letter} />
+        {letter.partial && (
+          <Remark
+            text={t(
+              letter.classification === 'confidential'
+                ? 'letter.confidentialOffline'
+                : 'letter.notSaved',
+            )}
+          />
+        )}
+        <AttachmentsCard letter={letter} />
+        <DispositionsCard letter={letter} run={run} />
+        <TraceCard letter={letter} />
+        <ThreadCard letter={letter} />
+        <Timeline letter={letter} />
+      </PageBody>
+      {sheet}
+    </Page>
+  );
+}
