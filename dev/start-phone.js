@@ -1,0 +1,20 @@
+// npm run dev:phone: the sample organization, open to the local network, and the app in Expo Go.
+import { networkInterfaces } from 'node:os';
+import { endTogether, runExpo } from './expo.js';
+import { serveSample } from './sample-server.js';
+import { LOGINS } from './sample/people.js';
+
+const network = Object.values(networkInterfaces())
+  .flat()
+  .find(({ family, internal }) => family === 'IPv4' && !internal);
+const host = process.env.HOST ?? network?.address ?? '127.0.0.1';
+const server = await serveSample(host);
+const address = `http://${host}:${server.port}`;
+
+console.log(
+  `The server is at ${address}. Set HOST if the phone needs another address.\n\n${LOGINS}\n`,
+);
+endTogether(
+  runExpo('phone', ['start', '--go'], { env: { EXPO_PUBLIC_SERVER_URL: address } }),
+  server.stop,
+);
