@@ -1,0 +1,19 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './test/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'test/acceptance',
+  globalSetup: ['./test/support/template-database.js', './test/support/web-build.js'],
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.min(3, availableParallelism()),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+  },
+});

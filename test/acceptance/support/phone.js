@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from '../../support/staff.js';
+
+const IN_VIEW = ':visible:not([aria-hidden="true"] *)';
+
+/** The app in one person's hands. A string must match whole; a RegExp may match a part. */
+export class Phone {
+  constructor(page) {
+    this.page = page;
+    this.context = page.context();
+  }
+
+  /** Of several controls with one name, the one in the sheet or dialog on top. */
+  control = (role, name) => this.page.getByRole(role, { name, exact: true }).last();
+  button = (name) => this.control('button', name);
+  field = (label) => this.control('textbox', label).or(this.control('searchbox', label));
+  text = (text) => this.page.getByText(text, { exact: true }).and(this.page.locator(IN_VIEW));
+
+  tap = (name) => this.button(name).click();
+  tab = (name) => this.control('tab', new RegExp(`^${name}`)).click();
+  choose = (name) => this.control('radio', name).click();
+  tick = (name) => this.control('checkbox', name).click();
+  type = (label, text) => this.field(label).fill(text);
+  select = (label, option) => this.control('combobox', label).selectOption({ label: option });
+  /** Taps the row or card that holds these words. */
+  open = (words) => this.page.getByRole('button', { name: words }).first().click();
+
+  sees = (text) => expect(this.text(text).first()).toBeVisible();
+  seesNo = (text) => expect(this.text(text)).toHaveCount(0);
+
+  async menu(button, item) {
+    await this.tap(button);
+    await this.control('menuitem', item).click();
+  }
+
+  async pickDate(button, day) {
+    await this.tap(button);
+    await this.page.locator('input[type=date]').fill(day);
+    await this.tap(/^(Choose|Pilih)$/);
+  }
+
+  /** Taps a button that opens a picker or the camera, and hands it files: `{ name, bytes }`. */
+  async hand(button, ...files) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
+    await chooser.setFiles(
+      files.map(({ name, bytes, type = 'application/octet-stream' }) => ({
+        name,
+        mimeType: type,
+        buffer: Buffer.from(bytes),
+      })),
+    );
+  }
+
+  async trySignIn(username, password = PASSWORD) {
+    await this.type(/NRP$/, username);
+    await this.type(/^(Password|Kata sandi)$/, password);
+    await this.tap(/^(Sign in|Masuk)$/);
+  }
+
+  async signIn(username, password) {
+    await this.trySignIn(username, password);
+    await expect(this.page.getByRole('tablist')).toBeVisible();
+  }
+
+  async signOut() {
+    await this.tab('Profile');
+    await this.tap('Sign out');
+    await this.sees('Sign out of Warkat?');
+    await this.tap('Sign out');
+    await expect(this.button('Sign in')).toBeVisible();
+  }
+}
