@@ -18,6 +18,8 @@ export const loggerOptions = (stream) => ({
   level: 'warn',
   stream,
   serializers: {
+    // Our own messages are codes. A library's may be an error's message, or quote an address.
+    msg: (text) => (/^[a-z]+(_[a-z]+)+$|^unavailable$/.test(text) ? text : 'library_warning'),
     err: describeError,
     req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
   },
