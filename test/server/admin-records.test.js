@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { emptyServer, office } from '../support/office.js';
 import { outcomes, refused, times } from '../support/outcomes.js';
+import { makeCall, officeWithRoutes } from '../support/routes.js';
 import { firstAdmin } from '../support/staff.js';
 
 const codes = (records) => records.map((record) => record.code);
@@ -179,4 +180,13 @@ test('categories come in the order of their codes, which are text', async () => 
     '000.10',
   ]);
   expect(await admin.all('/admin/categories', { q: 'operasi_' })).toEqual([]);
+});
+
+test("a head is refused every admin's call, and an admin every call about letters", async () => {
+  const { routes, admin, opsHead } = await officeWithRoutes();
+  for (const route of routes.keys()) {
+    if (/ \/(health|auth|me|units|categories)\b/.test(route)) continue;
+    const as = / \/(admin|imports\/(users|categories))/.test(route) ? opsHead : admin;
+    expect((await makeCall(route, { as })).status, route).toBe(403);
+  }
 });
