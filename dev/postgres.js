@@ -51,9 +51,9 @@ async function ask(text, values) {
 export const databaseExists = async (name) =>
   (await ask('select from pg_database where datname = $1', [name])).length > 0;
 
-export async function createDatabase(name, template = 'template0') {
+export async function createDatabase(name, template = 'template0', strategy = 'wal_log') {
   await ask(
-    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8' strategy ${strategy}`,
   );
   return databaseUrl(name);
 }

@@ -41,5 +41,7 @@ export async function secureTransport(app, { proxy }) {
     encodings: ['gzip'],
     globalDecompression: false,
     zlibOptions: { level: 1 },
+    // A page is compressed in less time than it takes to hand it to another thread.
+    syncThreshold: 64 * 1024,
   });
 }

@@ -1,22 +1,11 @@
 // The server's own table of routes, and a call that succeeds on each of them.
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { office, somePdf } from './office.js';
+import { withRoutes } from './route-table.js';
 import { PASSWORD } from './staff.js';
 
 /** An office with its `routes`, such as `POST /letters/:id/read`, and the audience of each. */
-export async function officeWithRoutes(options) {
-  const routes = new Map();
-  const watch = ({ fastify }) =>
-    fastify.addHook('onRoute', ({ method, url, config }) => {
-      if (method !== 'HEAD') routes.set(`${method} ${url}`, config.audience);
-    });
-  subscribe('fastify.initialization', watch);
-  return {
-    ...(await office(options).finally(() => unsubscribe('fastify.initialization', watch))),
-    routes,
-  };
-}
+export const officeWithRoutes = (options) => withRoutes(() => office(options));
 
 let serial = 0;
 const unique = (text) => `${++serial}${text}`;
