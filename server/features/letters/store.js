@@ -18,12 +18,17 @@ export const moveLetter = (change, fields) =>
       where letter_id = ${change.letter.id} and not incoming`),
   ]);
 
-/** Puts a letter in the Inbox of units that do not have it, each under its next agenda number. */
+/**
+ * Puts a letter in the Inbox of units that do not have it, each under its next agenda number.
+ * The sender's two copies share one revision, since a phone keeps the letter once.
+ */
 export const deliver = ({ db, letter, now, today }, unitIds, receivedDate = today) =>
   db.all(sql`
     with agenda as (${takeNumbers('agenda', unitIds, yearOf(today))})
-    insert into copies (letter_id, unit_id, incoming, listed_on, received_at, received_date, agenda_year, agenda_number)
-    select ${letter.id}, unit_id, true, ${today}, ${now}, ${receivedDate}, year, last_seq from agenda`);
+    insert into copies (letter_id, unit_id, incoming, listed_on, received_at, received_date, agenda_year, agenda_number, revision)
+    select ${letter.id}, unit_id, true, ${today}, ${now}, ${receivedDate}, year, last_seq,
+      coalesce((select revision from copies where letter_id = ${letter.id} and unit_id = agenda.unit_id), 1)
+    from agenda`);
 
 /** The units that have a copy of the letter. */
 export async function holdersOf({ db, letter }) {
