@@ -10,6 +10,16 @@ async function refuseCircle({ db }, unit, after) {
   if (circle) throw invalid({ parent_id: 'own_ancestor' });
 }
 
+/** Until a letter is sent, its row names its first recipient as that unit is called now. */
+async function renameInDrafts({ db }, unit, { name }) {
+  if (name === unit.name) return;
+  await db.all(sql`
+    update letters set first_recipient_name = ${name}
+    where state <> 'sent' and id in (
+      select letter_id from copies c join letter_recipients r using (letter_id)
+      where c.state <> 'sent' and r.unit_id = ${unit.id} and r.kind = 'to' and r.position = 1)`);
+}
+
 export const UNIT = {
   kind: 'unit',
   table: 'units',
@@ -18,6 +28,7 @@ export const UNIT = {
   logged: ['code', 'name', 'parent_code', 'active'],
   unitOf: (unit) => unit.id,
   check: refuseCircle,
+  settle: renameInDrafts,
 };
 
 export const listUnits = (db) => db.all(sql`${UNIT.select} order by lower(r.name), r.id`);
