@@ -5,6 +5,18 @@ import { newId } from './store.js';
 import { outcomeOf, viewOf } from './view.js';
 import { sees } from './visibility.js';
 
+// These change the letter itself, and so every unit's view of it.
+const SEEN_EVERYWHERE = ['corrected', 'file_added', 'file_removed'];
+
+function markRevisions({ holdings }, events) {
+  for (const [unit, holding] of Object.entries(holdings)) {
+    if (
+      events.some(({ kind, knownIn }) => knownIn.includes(unit) || SEEN_EVERYWHERE.includes(kind))
+    )
+      holding.revision++;
+  }
+}
+
 /**
  * Runs `work`, which changes the letter `id` and gives the id of what it made. A refusal leaves the
  * letter and the counters as they were, and a repeated Idempotency-Key gives the same id again.
@@ -18,6 +30,8 @@ export function atomically({ store, user, headers, name }, id, work) {
   const [letter, counters] = structuredClone([store.letters.get(id), store.counters]);
   try {
     const made = work(store.letters.get(id));
+    const changed = store.letters.get(id);
+    if (changed) markRevisions(changed, changed.events.slice(letter?.events.length));
     if (key) store.retryKeys.set(user.id + key, { name, made });
     return made;
   } catch (refusal) {
@@ -47,16 +61,12 @@ export const onLetter = (action, schema, act) =>
     return outcomeOf(call, params.id);
   });
 
-// These change the letter itself, and so every unit's view of it.
-const SEEN_EVERYWHERE = ['corrected', 'file_added', 'file_removed'];
-
 /** Adds an event to the timeline of a unit, by default the user's, and of one more that is `told`. */
 export function record(
   { store, user, letter, now },
   kind,
   { unit_id = user.unit_id, told, ...more } = {},
 ) {
-  const knownIn = [unit_id, told];
   letter.events.push({
     ...more,
     id: newId(),
@@ -67,11 +77,8 @@ export function record(
     actor_name: user.full_name,
     unit_id,
     unit_name: store.units.get(unit_id).name,
-    knownIn,
+    knownIn: [unit_id, told],
   });
-  for (const [unit, holding] of Object.entries(letter.holdings)) {
-    if (knownIn.includes(unit) || SEEN_EVERYWHERE.includes(kind)) holding.revision++;
-  }
 }
 
 export const revise = ({ letter, now }, fields) =>
