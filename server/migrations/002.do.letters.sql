@@ -129,6 +129,7 @@ create index copies_archive_category on copies (category_id, unit_id, letter_dat
   where category_id is not null;
 create index copies_archive_direction on copies (unit_id, direction, letter_date, position)
   where archived_at is not null;
+create index copies_exchange on copies (unit_id, origin_unit_id, letter_date, position) where incoming;
 
 create function mirror_letter() returns trigger language plpgsql as $$
 begin

@@ -35,6 +35,13 @@ const withParty = (unitId) => sql`case
   when c.incoming then c.origin_unit_id = ${unitId}
   else exists (select from letter_recipients r where r.letter_id = c.letter_id and r.unit_id = ${unitId} offset 0) end`;
 
+const writtenIn = ({ year, from, to }, day) =>
+  allOf(
+    year && sql`${day} between ${`${year}-01-01`} and ${`${year}-12-31`}`,
+    from && sql`${day} >= ${from}`,
+    to && sql`${day} <= ${to}`,
+  );
+
 /** What a list query asks of a copy `c`, apart from its box and its search text. */
 export const narrowedBy = (query, today) =>
   allOf(
@@ -44,27 +51,47 @@ export const narrowedBy = (query, today) =>
     query.direction && sql`c.direction = ${query.direction}`,
     query.category_id && sql`c.category_id = ${query.category_id}`,
     query.unit_id && withParty(query.unit_id),
-    query.year && sql`c.letter_date between ${`${query.year}-01-01`} and ${`${query.year}-12-31`}`,
-    query.from && sql`c.letter_date >= ${query.from}`,
-    query.to && sql`c.letter_date <= ${query.to}`,
+    writtenIn(query, raw('c.letter_date')),
   );
 
-function after(cursor, dayColumn) {
+function readPlace(cursor) {
   const [day, position] = readCursor(cursor, /^(.{10})\.(\d{1,15})$/);
   if (!isDay(day) || !yearOf(day)) throw invalid({ cursor: 'malformed' });
-  return sql`(${dayColumn}, c.position) < (${day}::date, ${position}::bigint)`;
+  return { day, position };
 }
 
-const firstCopies = ({ listed, order }) =>
-  sql`select * from copies c where ${listed} ${order} ${pageLimit}`;
+/**
+ * The archive's exchange with one unit, without a walk through all the rest: what came from there,
+ * and what went there, which is found by way of that unit's copies.
+ */
+const newestWithParty = (query, start, { listed, order }, limit) => sql`
+  select * from (
+    (select * from copies c where c.incoming and c.origin_unit_id = ${query.unit_id} and ${listed} ${order} ${limit})
+    union all
+    (select c.* from copies theirs, lateral (
+       select * from copies where letter_id = theirs.letter_id and unit_id = me.unit_id and not incoming offset 0) c
+     where theirs.incoming and theirs.unit_id = ${query.unit_id} and theirs.origin_unit_id = me.unit_id
+       and ${allOf(writtenIn(query, raw('theirs.letter_date')), start && sql`theirs.letter_date <= ${start.day}`, listed)}
+     order by theirs.letter_date desc, c.position desc ${limit})) c
+  ${order} ${limit}`;
+
+const firstCopies = ({ newest }) => newest(pageLimit);
 
 /** One page of Inbox, Outbox or Archive for `me`, as JSON. A search brings its `pick` and `columns`. */
 export function boxPage(query, today, { pick = firstCopies, columns = empty } = {}) {
   const { holds, day } = BOXES[query.box];
-  const listed = allOf(holds, narrowedBy(query, today), query.cursor && after(query.cursor, day));
+  const start = query.cursor && readPlace(query.cursor);
+  const after =
+    start && sql`(${day}, c.position) < (${start.day}::date, ${start.position}::bigint)`;
+  const listed = allOf(holds, narrowedBy(query, today), after);
   const order = sql`order by ${day} desc, c.position desc`;
+  const newest = (limit) =>
+    query.box === 'archive' && query.unit_id
+      ? newestWithParty(query, start, { listed, order }, limit)
+      : sql`select * from copies c where ${listed} ${order} ${limit}`;
+
   return jsonPage(sql`
     select ${rowColumns}, ${day} || '.' || c.position as cursor ${columns}
-    from (${pick({ listed, day, order })}) c join letters l on l.id = c.letter_id
+    from (${pick({ newest, listed, day })}) c join letters l on l.id = c.letter_id
     ${order}`);
 }

@@ -31,8 +31,8 @@ const indexedDays = sql`
  * looked up no further back than the page needs. PostgreSQL runs these steps in the order written;
  * `offset 0` keeps it from rearranging them, and one plan serves every word.
  */
-const matchingCopies = ({ listed, day, order }) => sql`
-  with newest as (select * from copies c where ${listed} ${order} limit ${TRIED_FIRST})
+const matchingCopies = ({ newest, listed, day }) => sql`
+  with newest as (${newest(sql`limit ${TRIED_FIRST}`)})
   select * from (
     select * from newest
     union all
