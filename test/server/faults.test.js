@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import pMap from 'p-map';
 import { expect, test } from 'vitest';
 import { overHttp } from '../../dev/person.js';
+import { openDatabase } from '../../server/database/database.js';
 import { checkStorage } from '../../server/features/backup/check.js';
 import { cutConnections, runSql } from '../support/database.js';
 import { FAULTS, faultyProxy, retrying } from '../support/faults.js';
 import { anotherServer, listen, officeOfToday } from '../support/network.js';
 import { somePdf } from '../support/office.js';
-import { times } from '../support/outcomes.js';
+import { refused, times } from '../support/outcomes.js';
 
 // Set FAULT_ACTIONS=1000 for the long form.
 const ACTIONS = Number(process.env.FAULT_ACTIONS ?? 120);
@@ -128,4 +129,11 @@ test('nor do database connections cut in mid-work, and the server serves again b
     stdout: expect.stringContaining('unavailable'),
     stderr: '',
   });
+});
+
+test('while PostgreSQL is stopped and its socket gone, the server says that it is unavailable', async () => {
+  const { database, storage, visitor, opsClerk } = await officeOfToday();
+  database.one = openDatabase(`postgresql:///warkat?host=${storage.folder}`).one;
+  await refused(visitor.get('/health'), 'unavailable');
+  await refused(opsClerk.draftLetter(), 'unavailable');
 });
