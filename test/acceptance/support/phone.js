@@ -1,4 +1,5 @@
-import { expect } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
 import { PASSWORD } from '../../support/staff.js';
 
 const IN_VIEW = ':visible:not([aria-hidden="true"] *)';
@@ -41,14 +42,11 @@ export class Phone {
 
   /** Taps a button that opens a picker or the camera, and hands it files: `{ name, bytes }`. */
   async hand(button, ...files) {
+    // By path, since Playwright is slow to pass a large buffer.
+    const paths = files.map(({ name }) => test.info().outputPath(name));
+    await Promise.all(files.map(({ bytes }, place) => writeFile(paths[place], bytes)));
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
-    await chooser.setFiles(
-      files.map(({ name, bytes, type = 'application/octet-stream' }) => ({
-        name,
-        mimeType: type,
-        buffer: Buffer.from(bytes),
-      })),
-    );
+    await chooser.setFiles(paths);
   }
 
   async trySignIn(username, password = PASSWORD) {

@@ -13,7 +13,7 @@ export const test = base.extend({
   /** The real server on an empty database, with the app at `address`. */
   async server({ serverOptions }, use) {
     const server = await startServer(serverOptions);
-    const site = await serveWebApp(await server.app.listen({ host: '127.0.0.1' }));
+    const site = await serveWebApp(await server.app.listen({ host: '127.0.0.1', port: 0 }));
     await use({ ...server, address: site.address });
     site.close();
     await server.stop();
