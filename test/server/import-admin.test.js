@@ -149,6 +149,15 @@ test('invitations wait while the mail server is down, and go out when it is back
   }
 });
 
+test('an unclosed quotation mark is named by the row that a spreadsheet shows', async () => {
+  const { admin } = await office();
+  const file = csv('sep=;', 'Kode;Nama', '', '1;"Dua\nbaris"', '2;"Umum', '3;Lain');
+  await expect(admin.upload('/imports/categories', file)).rejects.toMatchObject({
+    code: 'import_open_quote',
+    details: { row: 4 },
+  });
+});
+
 /** A workbook whose first part declares another unpacked size than it has. */
 function declaring(size) {
   const { bytes } = xlsx({ Kode: [['Kode', 'Nama']] });
@@ -164,7 +173,6 @@ test('a file that cannot be taken is refused with its cause', async () => {
     ['import_file_type', { bytes: Buffer.from('d0cf11e0a1b11ae10000', 'hex') }],
     ['import_columns_missing', csv('Kode;Warna', '1;Merah')],
     ['import_column_twice', csv('Kode;Nama;Kode', '1;Umum;2')],
-    ['import_open_quote', csv('Kode;Nama', '1;"Umum', '2;Lain')],
     ['import_unreadable', { bytes: declaring(1).bytes.subarray(0, 500) }],
     ['import_unreadable', declaring(1)],
     ['import_unpacks_too_large', declaring(LIMITS.importUnpackedBytes + 1)],

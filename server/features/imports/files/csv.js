@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { Refusal } from '@warkat/rules';
+import { LIMITS, Refusal } from '@warkat/rules';
 import { MOST_FILLED_ROWS, toRow } from './rows.js';
 
 const DELIMITERS = [';', ',', '\t', '|'];
@@ -12,6 +12,8 @@ const OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
+  skip_empty_lines: true,
+  ignore_last_delimiters: LIMITS.importColumns + 1,
 };
 
 // ="007" is how programs tell a spreadsheet to keep a value as text.
@@ -19,12 +21,14 @@ const unwrapped = (text) => text.trim().replace(/^="(.*)"$/, '$1');
 
 function rowsOf(bytes, delimiter) {
   const rows = [];
-  let number = 0;
-  function keep(record) {
+  let unshown = 0;
+  const numberAt = ({ records, empty_lines }) => records + empty_lines - unshown;
+
+  function keep(record, progress) {
     // A spreadsheet does not show this line, so it has no row number.
-    if (!number && record[0].startsWith('sep=')) return;
-    number += 1;
-    rows.push(...toRow(number, record.map(unwrapped)));
+    if (progress.records === 1 && record[0].startsWith('sep=')) unshown = 1;
+    const number = numberAt(progress);
+    rows.push(...toRow(number, record, unwrapped));
     if (rows.length > MOST_FILLED_ROWS || number > MOST_LINES)
       throw new Refusal('import_too_many_rows');
   }
@@ -34,7 +38,7 @@ function rowsOf(bytes, delimiter) {
     return { rows };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    return { rows, brokenRow: number + 1 };
+    return { rows, brokenRow: numberAt(error) + 1 };
   }
 }
 

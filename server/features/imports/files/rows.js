@@ -16,5 +16,7 @@ export class DateCell {
 }
 
 /** The row in a list, or an empty list if it is blank. */
-export const toRow = (number, cells) =>
-  cells.some(Boolean) ? [{ number, cells: cells.slice(0, LIMITS.importColumns) }] : [];
+export function toRow(number, stored, readCell) {
+  const cells = Array.from(stored.slice(0, LIMITS.importColumns), readCell);
+  return cells.some(Boolean) ? [{ number, cells }] : [];
+}

@@ -80,10 +80,7 @@ function sheetsOf(bytes) {
   const date1904 = Workbook.WBProps?.date1904;
   return SheetNames.filter((_name, index) => !Workbook.Sheets[index].Hidden).map((name) => {
     const rows = (Sheets[name]['!data'] ?? []).flatMap((cells, index) =>
-      toRow(
-        index + 1,
-        Array.from(cells.slice(0, LIMITS.importColumns), (cell) => cellOf(cell, date1904)),
-      ),
+      toRow(index + 1, cells, (cell) => cellOf(cell, date1904)),
     );
     fillMerged(rows, Sheets[name]['!merges']);
     return { name, rows };
