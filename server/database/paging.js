@@ -1,5 +1,5 @@
 import { invalid, LIMITS } from '@warkat/rules';
-import { raw, sql } from './sql.js';
+import { jsonRows, raw, sql } from './sql.js';
 
 /** One row more than a page, which tells whether another page follows. */
 export const pageLimit = raw(`limit ${LIMITS.pageSize + 1}`);
@@ -11,9 +11,6 @@ export const jsonPage = (query) => sql`(
     'items', coalesce(to_json(found[:${pageSize}]), '[]'),
     'next_cursor', case when cardinality(found) > ${pageSize} then cursors[${pageSize}] end)
   from (select array_agg(r) as found, array_agg(r.cursor) as cursors from (${query}) r) page)`;
-
-export const readPage = async (db, query) =>
-  (await db.one(sql`select ${jsonPage(query)} as page`)).page;
 
 /** The parts of a cursor, by the groups of a pattern. */
 export function readCursor(cursor, pattern) {
@@ -30,3 +27,5 @@ export const textFromCursor = (hex) => Buffer.from(hex, 'hex').toString().replac
 
 /** A list that is short enough to come whole. */
 export const onePage = (items) => ({ items, next_cursor: null });
+export const jsonOnePage = (query) =>
+  sql`json_build_object('items', ${jsonRows(query)}, 'next_cursor', null)`;

@@ -40,7 +40,7 @@ create table users (
 );
 create unique index users_username on users (lower(username));
 create index users_name on users (lower(full_name), id);
-create index users_unit on users (unit_id);
+create index users_unit on users (unit_id, role);
 
 -- One row for each signed-in device. Tokens are stored as their SHA-256.
 create table sessions (

@@ -129,7 +129,7 @@ create index copies_archive_category on copies (category_id, unit_id, letter_dat
   where category_id is not null;
 create index copies_archive_direction on copies (unit_id, direction, letter_date, position)
   where archived_at is not null;
-create index copies_exchange on copies (unit_id, origin_unit_id, letter_date, position) where incoming;
+create index copies_exchange on copies (unit_id, origin_unit_id, letter_date, position);
 
 create function mirror_letter() returns trigger language plpgsql as $$
 begin
@@ -191,7 +191,7 @@ create index dispositions_held on dispositions (holder_id, standing)
   where state = 'open' or (state = 'done' and not archived);
 create index dispositions_open on dispositions (holder_id, standing) where state = 'open';
 create index dispositions_given on dispositions (from_unit_id, state, position);
-create index dispositions_giver on dispositions (from_user, position);
+create index dispositions_giver on dispositions (from_user, from_unit_id, position);
 create trigger permanent before delete or truncate on dispositions execute function refuse_change();
 
 -- One row for each file under FILES_DIR. Letters that attach the same bytes share it.
@@ -312,3 +312,18 @@ create table retry_keys (
   at timestamptz not null,
   primary key (user_id, key)
 );
+
+-- Removing a user or a unit asks whether anything refers to it.
+create index on letters (unit_id);
+create index on letters (created_by);
+create index on letters (submitted_by) where submitted_by is not null;
+create index on letters (approved_by) where approved_by is not null;
+create index on letter_recipients (unit_id);
+create index on dispositions (to_user) where to_user is not null;
+create index on dispositions (to_unit_id) where to_unit_id is not null;
+create index on attachments (uploaded_by);
+create index on letter_events (actor_id);
+create index on letter_events (unit_id);
+create index on letter_events (shared_with) where shared_with is not null;
+create index on openings (user_id);
+create index on openings (unit_id);

@@ -1,8 +1,8 @@
 import { categorySchema } from '@warkat/rules';
 import {
+  jsonPage,
   pageLimit,
   readCursor,
-  readPage,
   textFromCursor,
   textToCursor,
 } from '../../database/paging.js';
@@ -17,14 +17,13 @@ export const CATEGORY = {
   logged: ['code', 'name', 'retention_years', 'active'],
 };
 
-export function listCategories(db, { q, cursor }, { activeOnly } = {}) {
+export function categoriesPage({ q, cursor }, { activeOnly } = {}) {
   const wanted = allOf(
     activeOnly && sql`active`,
     hasWords(sql`code || ' ' || name`, q),
     cursor && sql`lower(code) > ${textFromCursor(readCursor(cursor, /^([0-9a-f]+)$/)[0])}`,
   );
-  return readPage(
-    db,
+  return jsonPage(
     sql`select *, ${textToCursor(sql`lower(code)`)} as cursor from archive_categories where ${wanted} order by lower(code) ${pageLimit}`,
   );
 }

@@ -1,4 +1,4 @@
-import { numberCursor, pageLimit, readPage } from '../../database/paging.js';
+import { jsonPage, numberCursor, pageLimit } from '../../database/paging.js';
 import { allOf, insertRow, sql } from '../../database/sql.js';
 import { signalAccounts } from '../live/signals.js';
 
@@ -38,18 +38,15 @@ export function writeLog(
   ]);
 }
 
-/** A page of the whole log or, for a `head`, of the part about their unit. */
-export const readLog = (db, { cursor }, head) =>
-  readPage(
-    db,
-    sql`
-      select id, at, actor_name, action, target_kind, target_id, target_name, changes, flag, id::text as cursor,
-        exists (select from unseen_flags
-                where user_id = ${head?.id ?? null} and unit_id = ${head?.unit_id ?? null} and entry_id = id) as unseen
-      from admin_log
-      where ${allOf(head && sql`unit_ids @> ${[head.unit_id]}`, cursor && sql`id < ${numberCursor(cursor)}`)}
-      order by id desc ${pageLimit}`,
-  );
+/** A page of the whole log, or of the part about the unit of `me`, as JSON. */
+export const logPage = ({ cursor }, { ownUnit } = {}) =>
+  jsonPage(sql`
+    select id, at, actor_name, action, target_kind, target_id, target_name, changes, flag, id::text as cursor,
+      me.role = 'head' and exists (
+        select from unseen_flags where user_id = me.id and unit_id = me.unit_id and entry_id = admin_log.id) as unseen
+    from admin_log
+    where ${allOf(ownUnit && sql`unit_ids @> array[me.unit_id]`, cursor && sql`id < ${numberCursor(cursor)}`)}
+    order by id desc ${pageLimit}`);
 
 export const markLogSeen = (db, head, upTo) =>
   db.all(

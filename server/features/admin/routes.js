@@ -1,17 +1,18 @@
-import { browseSchema, parse } from '@warkat/rules';
 import { onePage } from '../../database/paging.js';
 import { access } from '../../http/access.js';
-import { CATEGORY, listCategories } from './categories.js';
+import { browse } from './browse.js';
+import { categoriesPage, CATEGORY } from './categories.js';
 import { adminChange } from './change.js';
 import { raiseCounters, readCounters } from './counters.js';
-import { readLog } from './log.js';
+import { logPage } from './log.js';
 import { deliverInvitation } from './mailer.js';
 import { readOrganization, readOverview, updateOrganization } from './organization.js';
 import { createRecord, namedRecord, removeRecord, updateRecord } from './records.js';
 import { listUnits, UNIT } from './units.js';
-import { endUserSessions, inviteAgain, inviteUser, listUsers, USER } from './users.js';
+import { endUserSessions, inviteAgain, inviteUser, USER, usersPage } from './users.js';
 
 const admin = access('admin');
+const reader = access('admin', { readsAsUser: true });
 
 /** An admin change to the record that the path names. */
 const onRecord = (type, work) =>
@@ -19,10 +20,6 @@ const onRecord = (type, work) =>
 
 export async function adminRoutes(app) {
   const { database: db } = app;
-  const browse =
-    (list) =>
-    async ({ query }) =>
-      list(db, parse(browseSchema, query));
   const thenDeliver = (invite) => async (request) => deliverInvitation(app, await invite(request));
 
   for (const [path, type] of Object.entries({ units: UNIT, users: USER, categories: CATEGORY })) {
@@ -49,7 +46,7 @@ export async function adminRoutes(app) {
   );
   app.patch('/admin/units/:id/counters', admin, onRecord(UNIT, raiseCounters));
 
-  app.get('/admin/users', admin, browse(listUsers));
+  app.get('/admin/users', reader, browse(usersPage));
   app.post(
     '/admin/users',
     admin,
@@ -58,7 +55,7 @@ export async function adminRoutes(app) {
   app.post('/admin/users/:id/invite', admin, thenDeliver(onRecord(USER, inviteAgain)));
   app.post('/admin/users/:id/end-sessions', admin, onRecord(USER, endUserSessions));
 
-  app.get('/admin/categories', admin, browse(listCategories));
+  app.get('/admin/categories', reader, browse(categoriesPage));
   app.post(
     '/admin/categories',
     admin,
@@ -68,5 +65,5 @@ export async function adminRoutes(app) {
   app.get('/admin/organization', admin, () => readOrganization(db));
   app.patch('/admin/organization', admin, adminChange(updateOrganization));
   app.get('/admin/overview', admin, () => readOverview(db));
-  app.get('/admin/log', admin, browse(readLog));
+  app.get('/admin/log', reader, browse(logPage));
 }

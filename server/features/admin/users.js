@@ -1,8 +1,8 @@
 import { invalid, Refusal, userSchema, parse } from '@warkat/rules';
 import {
+  jsonPage,
   pageLimit,
   readCursor,
-  readPage,
   textFromCursor,
   textToCursor,
 } from '../../database/paging.js';
@@ -70,14 +70,13 @@ export const USER = {
   settle: endWhatNoLongerHolds,
 };
 
-export function listUsers(db, { q, cursor }) {
+export function usersPage({ q, cursor }) {
   const [name, id] = cursor ? readCursor(cursor, /^([0-9a-f]+)\.([0-9a-f]{32})$/) : [];
   const wanted = allOf(
     hasWords(sql`concat_ws(' ', full_name, username, email, post, unit_name, unit_code)`, q),
     cursor && sql`(lower(full_name), id) > (${textFromCursor(name)}, ${id})`,
   );
-  return readPage(
-    db,
+  return jsonPage(
     sql`
       select *, ${textToCursor(sql`lower(full_name)`)} || '.' || replace(id::text, '-', '') as cursor
       from (${USER.select}) u where ${wanted} order by lower(full_name), id ${pageLimit}`,

@@ -7,7 +7,7 @@ import {
   recheckSchema,
   Refusal,
 } from '@warkat/rules';
-import { onePage, pageLimit } from '../../database/paging.js';
+import { jsonOnePage, onePage, pageLimit } from '../../database/paging.js';
 import { jsonRow, jsonRows, sql } from '../../database/sql.js';
 import { readAsUser, sendJson } from '../../http/access.js';
 import { isTaskFilter, tasksPage } from '../dispositions/lists.js';
@@ -71,7 +71,7 @@ export const findDuplicates = sendJson((request) => {
     where l.direction = 'incoming_external' and l.unit_id = me.unit_id and lower(l.number) = lower(${number})
       and lower(l.sender_external) = lower(${sender_external}) and ${visible}
     order by c.position desc ${pageLimit}`;
-  return sql`json_build_object('items', ${jsonRows(found)}, 'next_cursor', null)`;
+  return jsonOnePage(found);
 });
 
 export async function readOpenings(request) {

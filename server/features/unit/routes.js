@@ -1,9 +1,10 @@
 // What a head looks after in their own unit.
-import { browseSchema, logSeenSchema, parse } from '@warkat/rules';
+import { logSeenSchema, parse } from '@warkat/rules';
 import { onePage } from '../../database/paging.js';
 import { access } from '../../http/access.js';
+import { browse } from '../admin/browse.js';
 import { adminChange } from '../admin/change.js';
-import { markLogSeen, readLog } from '../admin/log.js';
+import { logPage, markLogSeen } from '../admin/log.js';
 import { endActingHead, listActingHeads, nameActingHead } from './acting-heads.js';
 
 const head = access('head');
@@ -11,9 +12,7 @@ const head = access('head');
 export async function unitRoutes(app) {
   const { database } = app;
 
-  app.get('/unit/log', head, async ({ user, query }) =>
-    readLog(database, parse(browseSchema, query), user),
-  );
+  app.get('/unit/log', access('head', { readsAsUser: true }), browse(logPage, { ownUnit: true }));
   app.post('/unit/log/seen', head, async ({ user, body }) => {
     await markLogSeen(database, user, parse(logSeenSchema, body).up_to);
     return {};
