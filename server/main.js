@@ -1,4 +1,5 @@
 import { OperatorError } from './commands/operator-error.js';
+import { isDatabaseAway } from './http/errors.js';
 
 // Each is loaded only when asked for, and exports run(args, env).
 const COMMANDS = {
@@ -25,8 +26,7 @@ try {
   await run(args, process.env);
 } catch (error) {
   // An error with a code comes from PostgreSQL, the system or the arguments, and explains itself.
-  console.error(
-    error instanceof OperatorError || error.code ? error.message || error.code : error.stack,
-  );
+  const isPlain = error instanceof OperatorError || error.code || isDatabaseAway(error);
+  console.error(isPlain ? error.message || error.code : error.stack);
   process.exit(1);
 }

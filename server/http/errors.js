@@ -4,7 +4,7 @@ const FULL = ['ENOSPC', 'EDQUOT', '53100'];
 const BY_STATUS = { 404: 'not_found', 406: 'body_type', 413: 'too_large', 415: 'body_type' };
 
 // pg gives no code to a connection that it lost or could not get.
-const isDatabaseAway = ({ code = '', syscall, message }) =>
+export const isDatabaseAway = ({ code = '', syscall, message }) =>
   ['connect', 'getaddrinfo'].includes(syscall) ||
   /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/.test(
