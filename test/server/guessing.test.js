@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../server/durations.js';
 import { anotherServer, officeOfToday } from '../support/network.js';
@@ -71,6 +72,11 @@ test('an address that tries 600 accounts in a minute is paused, and cannot claim
   const clerk = { username: 'opsClerk', password: PASSWORD };
   await refused(from('10.0.0.8, 10.0.0.7', '/auth/sign-in', clerk), 'too_many_calls');
   await from('10.0.0.8', '/auth/sign-in', clerk);
+  const noAddress = randomBytes(4000).toString('hex');
+  await refused(
+    from(noAddress, '/auth/sign-in', { ...clerk, password: WRONG }),
+    'wrong_credentials',
+  );
 });
 
 test('an unknown account answers like a wrong password, and only the right one hears "disabled"', async () => {

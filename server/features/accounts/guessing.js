@@ -1,6 +1,7 @@
 import { Refusal } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
 import { later, MINUTE } from '../../durations.js';
+import { digest } from './sessions.js';
 
 const ACCOUNT_FAILURES = 5;
 const PAUSE = 10 * MINUTE;
@@ -28,7 +29,8 @@ export async function limitGuessing(request, username, guess) {
   const { database, time } = request.server;
   const { now } = time();
   const account = accountKey(username);
-  const address = `${request.ip} guesses ${Math.floor(now / MINUTE)}`;
+  // Hashed, since a careless proxy passes on whatever a client calls its address.
+  const address = digest(`${request.ip} guesses ${Math.floor(now / MINUTE)}`).toString('base64');
 
   async function refuseIfPaused() {
     const pause = await database.one(sql`
