@@ -5,15 +5,14 @@ import { newId } from './store.js';
 import { outcomeOf, viewOf } from './view.js';
 import { sees } from './visibility.js';
 
-// These change the letter itself, and so every unit's view of it.
-const SEEN_EVERYWHERE = ['corrected', 'file_added', 'file_removed'];
-
-function markRevisions({ holdings }, events) {
-  for (const [unit, holding] of Object.entries(holdings)) {
-    if (
-      events.some(({ kind, knownIn }) => knownIn.includes(unit) || SEEN_EVERYWHERE.includes(kind))
-    )
-      holding.revision++;
+/** Every unit sees a change of the letter's fields or files; of the rest, what its timeline shows. */
+function markRevisions(before, after) {
+  const [was, is] = [before, after].map((letter) =>
+    JSON.stringify([letter?.version, letter?.files]),
+  );
+  const told = after.events.slice(before?.events.length).flatMap(({ knownIn }) => knownIn);
+  for (const [unit, holding] of Object.entries(after.holdings)) {
+    if (was !== is || told.includes(unit)) holding.revision++;
   }
 }
 
@@ -31,7 +30,7 @@ export function atomically({ store, user, headers, name }, id, work) {
   try {
     const made = work(store.letters.get(id));
     const changed = store.letters.get(id);
-    if (changed) markRevisions(changed, changed.events.slice(letter?.events.length));
+    if (changed) markRevisions(letter, changed);
     if (key) store.retryKeys.set(user.id + key, { name, made });
     return made;
   } catch (refusal) {
@@ -55,7 +54,8 @@ export const onLetter = (action, schema, act) =>
       if (!chosen) return;
       checkAction(chosen, user, view);
       const input = schema && parse(schema, body, { today });
-      if ((input?.version ?? view.version) !== view.version) throw new Refusal('stale_version');
+      if ((input?.version ?? view.version) !== view.version)
+        throw new Refusal('stale_version', { details: { version: view.version } });
       act({ ...call, letter, view, input, nextState: ACTIONS[chosen].to });
     });
     return outcomeOf(call, params.id);

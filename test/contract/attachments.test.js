@@ -93,6 +93,14 @@ onBoth((office) => {
     await deniedAccess(logClerk.download(scan));
   });
 
+  test('a scan announced later gives the letter a new revision in every unit', async () => {
+    const { logHead, sdmClerk, sdm } = await office();
+    const letter = await logHead.dispose(await logHead.registerLetter(), { units: [sdm] });
+    const { revision, events } = await sdmClerk.open(letter);
+    await logHead.edit(letter, { coming_files: [announced()] });
+    expect(await sdmClerk.open(letter)).toMatchObject({ revision: revision + 1, events });
+  });
+
   test('only the unit that registered a letter supplies its announced scan', async () => {
     const { logHead, sdmClerk, sdm } = await office();
     const scan = announced();

@@ -9,10 +9,10 @@ const CONSTRAINTS = {
   attachments_pkey: () => invalid({ id: 'taken' }),
 };
 
-/** Notes files that are on their way, so that the letter cannot be sent without them. */
+/** Notes files that are on their way, so that the letter cannot be sent without them. Gives the new ones. */
 export async function announceFiles({ db, user, letter }, files) {
   const fresh = files.filter(({ id }) => !letter.attachments.some((file) => file.id === id));
-  if (!fresh.length) return;
+  if (!fresh.length) return fresh;
   await db
     .all(
       sql`
@@ -23,6 +23,7 @@ export async function announceFiles({ db, user, letter }, files) {
     .catch((error) => {
       throw CONSTRAINTS[error.constraint]?.() ?? error;
     });
+  return fresh;
 }
 
 /** Ties an announced attachment to its bytes. The update locks the file's row against the sweep. */

@@ -6,7 +6,7 @@ import { signalLetter } from '../live/signals.js';
  * Writes what happened to a letter, and tells the units that may know of it.
  * An event has a `kind`, and may have `note`, `changes`, `unit_id` (else the user's) and `shared_with`.
  * It may also name `affects`, other units whose view it changes, and `concerns`, a user who loses
- * sight of the letter by it.
+ * sight of the letter by it. One with no `kind` only tells, and stays off the timeline.
  */
 export function recordEvents({ db, user, now, letter }, happened) {
   const events = [happened].flat().map((event) => ({ unit_id: user.unit_id, ...event }));
@@ -26,7 +26,7 @@ export function recordEvents({ db, user, now, letter }, happened) {
       insert into letter_events (letter_id, unit_id, shared_with, actor_id, actor_name, unit_name, kind, note, changes, at)
       select ${letter.id}, e.unit_id, e.shared_with, ${user.id}, ${user.full_name},
         (select name from units where id = e.unit_id), e.kind, e.note, e.changes, ${now}
-      from json_to_recordset(${JSON.stringify(events)})
+      from json_to_recordset(${JSON.stringify(events.filter(({ kind }) => kind))})
         as e (unit_id uuid, shared_with uuid, kind text, note text, changes jsonb)`),
     announce(
       { db, letter },

@@ -171,8 +171,10 @@ export const reviseLetter = changeLetter(
   async (change) => {
     const revised = await (isRegistered(change.letter) ? correctRegistered : editDraft)(change);
     const detached = await detachFiles(change, change.input.removed_file_ids);
-    await announceFiles(change, change.input.coming_files);
-    return [...revised, ...detached];
+    const awaited = await announceFiles(change, change.input.coming_files);
+    // A file that is on its way shows at once, but reaches the timeline only when it has come.
+    const announced = awaited.length ? [{ affects: await holdersOf(change) }] : [];
+    return [...revised, ...detached, ...announced];
   },
 );
 
