@@ -36,9 +36,14 @@ test('the calendar opens inside its bounds, whatever the form holds', () => {
 test('a lent file is named in one safe step of a path, with the extension of its type', () => {
   expect(safeFileName('0042/OPS/II/2024', 'application/pdf')).toBe('0042-OPS-II-2024.pdf');
   expect(safeFileName('../../foto.PNG', 'image/jpeg')).toBe('foto.jpg');
+  for (const name of ['Surat, No. 5 ré 公文.pdf', `${'a'.repeat(236)}.pdf`]) {
+    expect(safeFileName(name, 'application/pdf')).toBe(name);
+  }
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), (name) => {
-      expect(safeFileName(name, 'image/png')).toMatch(/^[^.][\w .,()-]{0,99}\.png$/);
+      const safe = safeFileName(name, 'image/png');
+      expect(safe).toMatch(/^(?!\.)[\p{L}\p{N} _.,()-]+\.png$/u);
+      expect(Buffer.byteLength(safe)).toBeLessThanOrEqual(255);
     }),
   );
 });
