@@ -2,6 +2,7 @@
 import { appointAdmin } from '../../server/features/admin/users.js';
 import { somePdf } from '../support/files.js';
 import { PASSWORD } from '../support/staff.js';
+import { approve, composeToLogistics } from './support/steps.js';
 import { expect, test } from './support/test.js';
 
 const SUBJECT = 'Dukungan kendaraan';
@@ -70,23 +71,9 @@ test('2. a clerk with no letters sees both empty states', async ({ office, phone
   await clerk.sees('No outgoing mail yet.');
 });
 
-async function composeToLogistics(clerk) {
-  await clerk.tab('Outbox');
-  await clerk.tap('Compose');
-  await clerk.tap('To: Choose units');
-  await clerk.tick(/^Biro Logistik/);
-  await clerk.tap('Done (1 chosen)');
-  await clerk.type('Subject', SUBJECT);
-}
-
-async function approve(head) {
-  await head.tap('Approve and send');
-  await head.tap('Send');
-}
-
 test('3. a submitted letter awaits approval and has no number', async ({ office, phoneOf }) => {
   const clerk = await phoneOf(office.opsClerk);
-  await composeToLogistics(clerk);
+  await composeToLogistics(clerk, SUBJECT);
   await clerk.tap('Submit for approval');
   await clerk.sees('Awaiting approval');
   await clerk.sees('No number yet');
@@ -176,7 +163,7 @@ test("8. a link to another unit's letter gives the access-denied message", async
 
 test('9. a 25 MB PDF is rejected with a size message', async ({ office, phoneOf }) => {
   const clerk = await phoneOf(office.opsClerk);
-  await composeToLogistics(clerk);
+  await composeToLogistics(clerk, SUBJECT);
   await clerk.hand('Attach a file', somePdf('besar', 25 * 1024 * 1024));
   await clerk.sees('The file is larger than 20 MB.');
   await expect(clerk.button('Remove scan.pdf')).toHaveCount(0);
@@ -218,11 +205,8 @@ test('11. offline, a letter never opened is readable and cannot be archived', as
     body: 'Mohon dua belas kendaraan.',
   });
   const clerk = await phoneOf(office.logClerk);
-  await clerk.page.waitForFunction(
-    (id) => Object.keys(localStorage).some((key) => key.endsWith(id)),
-    letter.id,
-  );
-  await clerk.context.setOffline(true);
+  await clerk.stores(letter.id);
+  await clerk.goOffline();
 
   await clerk.open(SUBJECT);
   await clerk.sees('Mohon dua belas kendaraan.');
@@ -260,7 +244,7 @@ test('one letter goes the whole way: composed with a PDF, returned, approved and
     await phoneOf(office.opsHead),
     await phoneOf(office.logClerk),
   ];
-  await composeToLogistics(clerk);
+  await composeToLogistics(clerk, SUBJECT);
   await clerk.hand('Attach a file', somePdf());
   await clerk.sees('scan.pdf');
   await clerk.tap('Submit for approval');

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
@@ -9,6 +8,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import buildViewerPage from '../../plugins/build-viewer-page.js';
 import { buildScanPdf } from '../../src/features/Scan/buildScanPdf.js';
+import { chromiumOptions } from '../support/chromium.js';
 import * as scans from '../support/scanner-pdfs.js';
 
 const { inkByQuarter, SCANNED_INK } = scans;
@@ -21,8 +21,7 @@ beforeAll(async () => {
   buildViewerPage();
   const entryPoints = [`${import.meta.dirname}/viewer-harness.jsx`];
   [harness] = buildSync({ entryPoints, bundle: true, write: false, jsx: 'automatic' }).outputFiles;
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  browser = await chromium.launch({ executablePath });
+  browser = await chromium.launch(chromiumOptions());
 });
 afterAll(() => browser?.close());
 

@@ -40,20 +40,23 @@ function useCandidates() {
   const recent = (recentQuery.data ?? []).flatMap(
     ({ id }) => all.find((candidate) => candidate.id === id) ?? [],
   );
-  return { query, candidates: [...new Set([...recent, ...all])] };
+  const candidates = [...new Set([...recent, ...all])];
+  const usual = candidates.filter(
+    (candidate) => recent.includes(candidate) || candidate.field === 'to_user_ids',
+  );
+  return { query, candidates, suggested: usual.slice(0, SUGGESTED) };
 }
 
 export function RecipientChips({ form }) {
   const { t } = useTranslation();
-  const { query, candidates } = useCandidates();
+  const { query, candidates, suggested } = useCandidates();
   const [searching, setSearching] = useState(false);
   const [search, setSearch] = useState();
   if (!candidates) return <Pending query={query} cards={1} />;
 
   const isChosen = ({ id, field }) => form.values[field].includes(id);
-  const found = candidates
-    .filter(({ name, detail }) => matchesSearch([name, detail], search))
-    .slice(0, searching ? FOUND : SUGGESTED);
+  const matches = ({ name, detail }) => matchesSearch([name, detail], search);
+  const found = searching ? candidates.filter(matches).slice(0, FOUND) : suggested;
   const shown = candidates.filter((candidate) => found.includes(candidate) || isChosen(candidate));
 
   return (
@@ -74,7 +77,7 @@ export function RecipientChips({ form }) {
             />
           );
         })}
-        {!searching && candidates.length > SUGGESTED && (
+        {!searching && (
           <Chip
             role="button"
             icon="search-outline"
@@ -83,7 +86,7 @@ export function RecipientChips({ form }) {
           />
         )}
       </Wrap>
-      {!found.length && <Words tone="soft">{t('search.nothing')}</Words>}
+      {searching && !found.length && <Words tone="soft">{t('search.nothing')}</Words>}
     </Field>
   );
 }

@@ -1,5 +1,6 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
+import { API_PATH } from '../../../dev/front-door.js';
 import { PASSWORD } from '../../support/staff.js';
 
 const IN_VIEW = ':visible:not([aria-hidden="true"] *)';
@@ -48,6 +49,37 @@ export class Phone {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
     await chooser.setFiles(paths);
   }
+
+  /** Taps a button that prints or shares, and gives what left the app: `{ name, bytes }`. */
+  async receive(tap) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), tap()]);
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
+  async goOffline() {
+    await this.context.setOffline(true);
+    await this.sees(/^(Offline|Luring) – /);
+  }
+
+  goOnline = () => this.context.setOffline(false);
+
+  /** Kills the app and starts it again. A phone holds the app itself, so that works offline too. */
+  async restart() {
+    const ownFiles = ({ pathname }) => !pathname.startsWith(API_PATH);
+    await this.context.route(ownFiles, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+    await this.page.reload();
+  }
+
+  /** Waits until the phone has stored something under a name that holds `part`. */
+  stores = (part) =>
+    this.page.waitForFunction(
+      (sought) => Object.keys(localStorage).some((key) => key.includes(sought)),
+      part,
+    );
+
+  pdfPage = (number) => this.page.frameLocator('iframe').locator(`canvas[data-page="${number}"]`);
 
   async trySignIn(username, password = PASSWORD) {
     await this.type(/NRP$/, username);
