@@ -11,7 +11,7 @@ import { pickFiles, pickPhotos, takePhoto } from './pickers';
 import { clearLent, lend, saveAsDownload } from './plainCopies';
 import { WebFrame } from './WebFrame';
 
-const { dataset } = document.documentElement;
+const { dataset, style } = document.documentElement;
 
 /** Stands in for src/services/device in a browser. */
 export const browserDevice = {
@@ -35,6 +35,7 @@ export const browserDevice = {
     start: () => (dataset.captureBlocked = 'true'),
     stop: () => delete dataset.captureBlocked,
   }),
+  setAppearance: (chosen) => (style.colorScheme = chosen === 'system' ? 'light dark' : chosen),
   print: saveAsDownload,
   share: saveAsDownload,
   onConnectionChange,

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useOnline } from '../context/ServicesContext';
+import { useBackButton } from '../utils/useBackButton';
 import { useBusyPress } from '../utils/useBusyPress';
 import { IconButton } from './Button';
 import { Spinner } from './Icon';
@@ -15,8 +16,11 @@ export function MoreMenu({ label, icon = 'ellipsis-vertical', items }) {
   const { t } = useTranslation();
   const online = useOnline();
   const [open, setOpen] = useState(false);
+  const close = useCallback(() => setOpen(false), []);
+  // Paper's menu passes Back on, which would leave the screen too.
+  useBackButton(open, close);
   const [choose, busy] = useBusyPress((item) => {
-    setOpen(false);
+    close();
     return item.onPress();
   });
   const offered = items.filter(Boolean);
@@ -38,7 +42,9 @@ export function MoreMenu({ label, icon = 'ellipsis-vertical', items }) {
       visible
       anchor={button}
       anchorPosition="bottom"
-      onDismiss={() => setOpen(false)}
+      // The app draws under the status bar, so the anchor's place already counts it.
+      statusBarHeight={0}
+      onDismiss={close}
       overlayAccessibilityLabel={t('common.dismiss')}
       contentStyle={ROUNDED}
     >

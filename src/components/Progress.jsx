@@ -4,6 +4,7 @@ export function Progress({ label, fraction }) {
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,17 +1,19 @@
 import { MotiView } from 'moti';
 import { createContext, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDiscardQuestion } from '../utils/useDiscardQuestion';
 import { IconButton } from './Button';
+import { Overlay } from './OverlayHost';
 import { COLUMN } from './Page';
 import { Words } from './Words';
 
 const SHRINKS = { flexShrink: 1 };
 const FRAME = { ...SHRINKS, justifyContent: 'flex-end' };
+const BELOW_FIELD = 16;
 const TypedContext = createContext();
 
 /** A short form that rises from the bottom, and is open while it is mounted. */
@@ -29,7 +31,7 @@ function Sheet({ title, onClose, children }) {
   }
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={close}
@@ -61,12 +63,23 @@ function Sheet({ title, onClose, children }) {
           </View>
         </MotiView>
       </Modal>
-    </Portal>
+    </Overlay>
+  );
+}
+
+/** The keyboard shortens a sheet, and iOS then leaves the field in use out of sight. */
+function revealField(scroller, room) {
+  if (!KeyboardController.isVisible()) return;
+  TextInput.State.currentlyFocusedInput()?.measureLayout(
+    scroller.getInnerViewRef(),
+    (_left, top, _width, height) =>
+      scroller.scrollTo({ y: Math.max(0, top + height + BELOW_FIELD - room) }),
   );
 }
 
 /** What a sheet holds. `top` and `actions` stay in view. With something `typed`, closing asks first. */
 export function SheetBody({ top, actions, typed = false, children }) {
+  const scroller = useRef(null);
   const sheetTyped = useContext(TypedContext);
   useEffect(() => {
     sheetTyped.current = typed;
@@ -76,6 +89,8 @@ export function SheetBody({ top, actions, typed = false, children }) {
     <>
       {top && <View className="gap-2 px-[18px] pb-2">{top}</View>}
       <ScrollView
+        ref={scroller}
+        onLayout={({ nativeEvent }) => revealField(scroller.current, nativeEvent.layout.height)}
         className="shrink grow-0"
         contentContainerClassName="gap-4 px-[18px] pb-4 pt-1"
         keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ export function Skeletons({ cards = 3 }) {
   const { t } = useTranslation();
   const { colors } = usePalette();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} className="gap-2.5">
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-2.5">
       {Array.from({ length: cards }, (_, card) => (
         <Card key={card}>
           {WIDTHS.map((width) => (

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { Remark } from './Notice';
 
 // It lies below the header's buttons, and taps pass through it.
 function Bubble({ tone, isVisible, text1, text2 }) {
+  useAnnouncement(isVisible && text1);
   if (!isVisible) return null;
   return (
     <View className="pointer-events-none w-[92%] max-w-lg rounded-2xl border border-line bg-card">

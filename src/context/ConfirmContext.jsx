@@ -1,16 +1,18 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { Button } from '../components/Button';
+import { Overlay, OverlayHost } from '../components/OverlayHost';
 import { Words } from '../components/Words';
 
 const ConfirmContext = createContext();
-const DIALOG = { alignSelf: 'center', width: '88%', maxWidth: 420 };
 
 export function ConfirmProvider({ children }) {
   const { t } = useTranslation();
   const [question, setQuestion] = useState(null);
+  // On iOS, Paper would give a maxWidth to the dialog's content and not to its card.
+  const width = Math.min(useWindowDimensions().width * 0.88, 420);
 
   const confirm = useCallback((asked) => {
     Keyboard.dismiss();
@@ -25,11 +27,11 @@ export function ConfirmProvider({ children }) {
   return (
     <ConfirmContext value={confirm}>
       {/* Sheets open in this host, and so can ask too. */}
-      <Portal.Host>
+      <OverlayHost>
         {children}
         {question && (
-          <Portal>
-            <Dialog visible onDismiss={() => answer(false)} style={DIALOG}>
+          <Overlay>
+            <Dialog visible onDismiss={() => answer(false)} style={{ alignSelf: 'center', width }}>
               <View role="alertdialog" aria-label={question.title} className="gap-3 px-6 pb-6">
                 <Words role="heading" look="title">
                   {question.title}
@@ -45,9 +47,9 @@ export function ConfirmProvider({ children }) {
                 <Button label={t('common.cancel')} look="quiet" onPress={() => answer(false)} />
               </View>
             </Dialog>
-          </Portal>
+          </Overlay>
         )}
-      </Portal.Host>
+      </OverlayHost>
     </ConfirmContext>
   );
 }

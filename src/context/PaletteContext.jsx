@@ -1,10 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { THEMES } from '../constants/themes';
-import { usePreferences } from './ServicesContext';
+import { useDevice, usePreferences } from './ServicesContext';
 
 const PaletteContext = createContext(THEMES.light);
 const PAPER_SETTINGS = {
@@ -13,6 +13,8 @@ const PAPER_SETTINGS = {
 
 export function PaletteProvider({ children }) {
   const { appearance } = usePreferences();
+  const device = useDevice();
+  useEffect(() => void device.setAppearance(appearance), [device, appearance]);
   const phoneScheme = useColorScheme();
   const theme = THEMES[appearance] ?? THEMES[phoneScheme] ?? THEMES.light;
   return (

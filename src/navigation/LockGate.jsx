@@ -3,6 +3,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { LockScreen } from '../screens/Auth/LockScreen';
+import { useBackButton } from '../utils/useBackButton';
 
 /** Covers the app when it has lain idle. What is beneath keeps its place and its typing. */
 export function LockGate({ children }) {
@@ -10,11 +11,9 @@ export function LockGate({ children }) {
   const locked = useSelector((state) => state.session.locked);
 
   useEffect(() => {
-    if (!locked) return undefined;
-    Keyboard.dismiss();
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => backButton.remove();
+    if (locked) Keyboard.dismiss();
   }, [locked]);
+  useBackButton(locked, BackHandler.exitApp);
 
   // Hears every touch, and takes none.
   function noteTouch() {

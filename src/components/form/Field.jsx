@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useFeedback } from '../../utils/useFeedback';
 import { Icon } from '../Icon';
 import { Words } from '../Words';
@@ -19,6 +20,7 @@ export function useField({ form, name, label }) {
 export function Field({ label, fault, hint, optional, children }) {
   const { t } = useTranslation();
   const { faultText } = useFeedback();
+  useAnnouncement(fault && `${label}: ${faultText(fault)}`);
   return (
     <View className="gap-1.5">
       <Words look="label" className="px-1">

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, View } from 'react-native';
+import { FlatList, Keyboard, RefreshControl, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useOnline } from '../../context/ServicesContext';
 import { useFeedback } from '../../utils/useFeedback';
@@ -75,6 +75,7 @@ export function PagedList({ query, rows: given, renderItem, header, empty }) {
       initialNumToRender={7}
       maxToRenderPerBatch={4}
       windowSize={7}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerClassName={`${COLUMN} gap-2.5 px-3.5 pb-32 ${header ? 'pt-2.5' : ''}`}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
 import { Remark } from '../../components/Notice';
 import { Words } from '../../components/Words';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useFeedback } from '../../utils/useFeedback';
 
 /** The page before or between sessions: a light card on ink, under the logo. */
@@ -13,6 +14,7 @@ export function InkPage({ title, failure, top, foot, children }) {
   const { t } = useTranslation();
   const { failureText } = useFeedback();
   const insets = useSafeAreaInsets();
+  useAnnouncement(failure && failureText(failure));
   return (
     <View
       className="flex-1 bg-ink"

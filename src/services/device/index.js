@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { modelName, osName } from 'expo-device';
+import { setAppearance } from './appearance';
 import { blockCapture } from './capture';
 import { cipher } from './cipher';
 import { onConnectionChange } from './connection';
@@ -34,6 +35,7 @@ export const device = {
   WebFrame,
   owner,
   blockCapture,
+  setAppearance,
   print,
   share,
   onConnectionChange,
