@@ -16,7 +16,7 @@ export function ServicesProvider({ device, backend, children }) {
     );
     return () => {
       subscription.remove();
-      services.account?.close();
+      services.stop();
     };
   }, [services]);
 

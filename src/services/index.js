@@ -6,6 +6,7 @@ import { quietly } from '../utils/quietly';
 import { api } from './api';
 import { readAddress } from './Http/address';
 import { createClient } from './Http/client';
+import { wipeSessions } from './Saved/vault';
 import { openAccount } from './Session/account';
 import { findIdentity, storeIdentity } from './Session/identity';
 
@@ -19,6 +20,7 @@ export function createServices({ device, backend }) {
     backend,
     account: null,
     start,
+    stop,
     enter,
     signOut,
     prefer,
@@ -49,46 +51,62 @@ export function createServices({ device, backend }) {
       quietly(services.account.client.call({ method: 'PATCH', url: '/me', data: { language } }));
   }
 
-  async function open(password) {
+  const connect = (address, credentials) =>
+    createClient({ address, adapter: backend.adapter, device, credentials });
+
+  async function open({ password, photo }) {
     const account = await openAccount({ device, backend, store, identity, password, onEnd: leave });
     services.account = account;
-    return () => {
-      store.dispatch(sessionOpened({ user: identity.user(), locked: account.lock.isLocked() }));
-      account.wake();
-    };
+    await quietly(account.desk.placeRecoveredPhoto(photo));
+    store.dispatch(sessionOpened({ user: identity.user(), locked: account.lock.isLocked() }));
+    account.wake();
   }
 
-  async function start() {
+  async function resume() {
     store.dispatch(preferencesChanged(JSON.parse(await device.storage.getItem('v1.preferences'))));
     const photo = await quietly(device.recoverPhoto());
     await quietly(device.clearLent());
     identity = await findIdentity(device);
-    if (!identity) return void store.dispatch(sessionEnded());
-    const show = await open();
-    await quietly(services.account.desk.placeRecoveredPhoto(photo));
-    show();
+    if (identity) return open({ photo });
+    await wipeSessions(device);
+    store.dispatch(sessionEnded());
+  }
+
+  function start() {
+    return turn(() => resume().catch(() => store.dispatch(sessionEnded('app_fault'))));
+  }
+
+  /** Stops all work, and leaves the session and what is stored as they are. */
+  function stop() {
+    return turn(async () => {
+      await services.account?.stop();
+      await services.account?.closeTray();
+    });
   }
 
   /** Signs in or activates. */
-  async function enter(url, fields) {
-    const address = serverAddress();
-    const visitor = createClient({ address, adapter: backend.adapter, device });
-    const session = await visitor.call({
-      method: 'POST',
-      url,
-      data: { ...fields, device_name: device.name },
-    });
-    await turn(async () => {
+  function enter(url, fields) {
+    return turn(async () => {
+      if (services.account) return;
+      const address = serverAddress();
+      if (!address) throw { code: 'unreachable' };
+      const data = { ...fields, device_name: device.name };
+      const session = await connect(address).call({
+        method: 'POST',
+        url,
+        data,
+        holds: 'refresh_token',
+      });
+      await wipeSessions(device);
       identity = await storeIdentity(device, address, session);
       const { lastAccount, sharedPhone } = preferences();
-      prefer({
+      await prefer({
         language: visitorsLanguage ?? session.user.language,
         lastAccount: identity.accountId,
         sharedPhone: sharedPhone || (lastAccount !== null && lastAccount !== identity.accountId),
       });
-      const show = await open(fields.password);
+      await open({ password: fields.password });
       if (visitorsLanguage) chooseLanguage(visitorsLanguage);
-      show();
     });
   }
 
@@ -97,20 +115,23 @@ export function createServices({ device, backend }) {
     const { account } = services;
     return turn(async () => {
       if (!account || services.account !== account) return;
-      await account.close();
-      await quietly(account.wipeSaved());
-      await Promise.all([identity.forget(), device.clearLent()].map(quietly));
+      // The tokens go first: without them, the next start finishes what a killed app has left.
+      await Promise.all([account.stop(), identity.forget()].map(quietly));
+      await Promise.all([wipeSessions(device), device.clearLent()].map(quietly));
       store.dispatch(sessionEnded(reason));
       services.account = null;
       store.dispatch(api.util.resetApiState());
+      // Last, since the user may have been typing until now.
+      await account.closeTray();
     });
   }
 
+  /** The phone is cleared at once; a client of its own tells the server, however slow the line. */
   async function signOut() {
-    const told = quietly(services.account.client.call({ method: 'POST', url: '/auth/sign-out' }));
-    // A weak line must not hold the user here: the tokens leave the phone either way.
-    await Promise.race([told, new Promise((resolve) => setTimeout(resolve, 2000))]);
-    await leave();
+    if (!services.account) return;
+    const { address, tokens, setTokens } = identity;
+    const parting = connect(address, { current: tokens, renewed: setTokens });
+    await Promise.all([leave(), quietly(parting.call({ method: 'POST', url: '/auth/sign-out' }))]);
   }
 
   return services;

@@ -30,12 +30,15 @@ async function relay(request, reply, target, fault) {
   return fault === 'cut reply' ? sendHalf(reply, bytes) : reply.end(bytes);
 }
 
-/** A proxy on loopback that spoils about half of all calls. `dealt` collects the faults. */
-export async function faultyProxy(target) {
+/**
+ * A proxy on loopback that spoils about half of all calls, or does to each what `choose(request)` says.
+ * `dealt` collects the faults.
+ */
+export async function faultyProxy(target, choose) {
   const deck = fc.sample(fc.noBias(fc.option(fc.constantFrom(...FAULTS), { freq: 2 })), 5000);
   const dealt = [];
   const proxy = http.createServer((request, reply) => {
-    dealt.push(deck[dealt.length % deck.length]);
+    dealt.push(choose ? choose(request) : deck[dealt.length % deck.length]);
     relay(request, reply, target, dealt.at(-1)).catch(() => reply.destroy());
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');

@@ -11,7 +11,7 @@ export const {
       query:
         () =>
         async ({ client, shelf }) => {
-          const units = await client.call({ url: '/units' });
+          const units = await client.call({ url: '/units', holds: 'items' });
           shelf.put('units', units);
           return units;
         },

@@ -7,5 +7,7 @@ export function readAddress(text, { allowHttp } = {}) {
   if (!parts) return null;
   const [, scheme = 'https', host, path = ''] = parts;
   if (scheme.toLowerCase() === 'http' && !allowHttp) return null;
-  return `${scheme}://${host}`.toLowerCase() + path.replace(/\/+$/, '');
+  // One spelling for one server, since unsent work is filed under its address.
+  const origin = `${scheme}://${host}`.toLowerCase().replace(/^(https:.*):443$/, '$1');
+  return origin + path.replace(/\/+$/, '');
 }

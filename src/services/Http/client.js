@@ -22,28 +22,47 @@ function jsonIn(bytes) {
 // An upload reads 100% once the system has taken its last bytes, which a slow line has yet to carry.
 const timeToDrain = (size) => PATIENCE + Math.min(size / 10_000, 100) * SECOND;
 
+// A phone sends a whole file before it reads the 401, so from this size on the token is tried first.
+const LARGE_FILE = 100_000;
+
+function lendCopy(device, file) {
+  try {
+    return device.lend(file);
+  } catch {
+    throw { code: 'phone_full' };
+  }
+}
+
 /**
  * `credentials` is `{ current(), renewed(session), expired() }`, or absent before sign-in.
  * `watcher` hears `answered()` or `silent()` after each call. Calls throw failures (see failure.js).
  */
 export function createClient({ address, adapter = 'xhr', device, credentials, watcher }) {
   const http = axios.create({ baseURL: address, adapter, validateStatus: null });
+  const underWay = new Set();
+  let stopped = false;
   let renewal;
 
-  async function exchange(transfer, token, cancel) {
+  async function exchange(transfer, { token, cancel, holds }) {
+    if (stopped) throw { code: 'no_session' };
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const own = new AbortController();
+    underWay.add(own);
     try {
       const answer = await withDeadline(
         (signal, extend) => transfer({ headers, signal, extend }),
-        cancel,
+        [cancel, own.signal],
       );
-      if (answer.status >= 300 || !isRecord(answer.data)) throw failureOf(answer);
+      const { status, data } = answer;
+      if (status >= 300 || !isRecord(data) || (holds && !data[holds])) throw failureOf(answer);
       watcher?.answered();
-      return answer.data;
+      return data;
     } catch (failure) {
       if (failure.fromServer && failure.code !== 'unavailable') watcher?.answered();
-      else watcher?.silent();
+      else if (!failure.cancelled) watcher?.silent();
       throw failure;
+    } finally {
+      underWay.delete(own);
     }
   }
 
@@ -52,39 +71,53 @@ export function createClient({ address, adapter = 'xhr', device, credentials, wa
     ({ headers, signal }) =>
       http.request({ ...request, headers: { ...request.headers, ...headers }, signal });
 
-  /** However many calls find `staleToken` expired, they share one refresh. */
-  async function renew(staleToken) {
-    const { access_token, refresh_token } = credentials.current();
-    if (access_token !== staleToken) return;
-    renewal ??= exchange(json({ method: 'POST', url: '/auth/refresh', data: { refresh_token } }))
-      .then(credentials.renewed)
-      .finally(() => (renewal = undefined));
-    await renewal;
-  }
-
-  async function signedIn(transfer, cancel) {
-    const token = credentials?.current().access_token;
+  /** Only a refused refresh ends the session. */
+  async function refresh({ refresh_token }) {
+    const request = { method: 'POST', url: '/auth/refresh', data: { refresh_token } };
     try {
-      return await exchange(transfer, token, cancel);
+      await credentials.renewed(await exchange(json(request), { holds: 'refresh_token' }));
     } catch (failure) {
-      if (!token || failure.status !== 401) throw failure;
-    }
-    try {
-      await renew(token);
-      return await exchange(transfer, credentials.current().access_token, cancel);
-    } catch (failure) {
-      if (failure.status === 401) credentials.expired();
+      if (failure.status === 401) credentials.expired?.();
       throw failure;
     }
   }
 
+  /**
+   * However many calls find their token expired, they share one refresh. A call that slept long may
+   * find that token's successor expired too, hence the second renewal.
+   */
+  async function signedIn(transfer, options, renewals = 2) {
+    const token = credentials?.current().access_token;
+    try {
+      return await exchange(transfer, { ...options, token });
+    } catch (failure) {
+      if (!token || failure.status !== 401 || !renewals) throw failure;
+    }
+    if (credentials.current().access_token === token)
+      await (renewal ??= refresh(credentials.current()).finally(() => (renewal = undefined)));
+    return signedIn(transfer, options, renewals - 1);
+  }
+
+  /**
+   * `request` is `{ method, url, params, data, headers, holds }`. `holds` names a field that the
+   * server's answer has, for where it would do harm to believe a stranger's JSON.
+   */
+  const call = ({ holds, ...request }) => signedIn(json(request), { holds });
+  const cutCalls = () => underWay.forEach((controller) => controller.abort());
+
   return {
-    /** `request` is `{ method, url, params, data, headers }`. */
-    call: (request) => signedIn(json(request)),
+    call,
+    /** Fails the calls under way, so that none of their answers arrives. */
+    cutCalls,
+    stop() {
+      stopped = true;
+      cutCalls();
+    },
 
     /** Posts `fields` and then `file`, `{ bytes, name, mime }`. `onProgress` hears a fraction. */
-    async upload({ url, params, fields, file, onProgress, cancel }) {
-      const copy = await device.lend(file);
+    async upload({ url, params, fields, file, onProgress, ...options }) {
+      if (file.bytes.length >= LARGE_FILE) await call({ url: '/me' });
+      const copy = lendCopy(device, file);
       const transfer = ({ headers, signal, extend }) => {
         const form = new FormData();
         for (const [name, value] of Object.entries({ ...fields, file_name: file.name }))
@@ -96,12 +129,12 @@ export function createClient({ address, adapter = 'xhr', device, credentials, wa
         };
         return http.postForm(url, form, { params, headers, signal, onUploadProgress });
       };
-      return signedIn(transfer, cancel).finally(copy.release);
+      return signedIn(transfer, options).finally(copy.release);
     },
 
     /** The bytes at `url`, if `isWhole(bytes)` says that they are the file and not a stranger's page. */
     download({ url, params, isWhole, onProgress, cancel }) {
-      return signedIn(async ({ headers, signal, extend }) => {
+      const transfer = async ({ headers, signal, extend }) => {
         const { status, bytes } = await device.download({
           url: http.getUri({ url, params }),
           headers,
@@ -113,7 +146,8 @@ export function createClient({ address, adapter = 'xhr', device, credentials, wa
         });
         if (status >= 300) return { status, data: jsonIn(bytes) };
         return { status, data: (await isWhole(bytes)) ? bytes : null };
-      }, cancel);
+      };
+      return signedIn(transfer, { cancel });
     },
   };
 }

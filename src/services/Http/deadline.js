@@ -1,12 +1,13 @@
 import { PATIENCE } from '../../constants/phone';
 
 /**
- * Runs `transfer(signal, extend)`, and aborts it when its time is up or `cancel` fires.
+ * Runs `transfer(signal, extend)`, and aborts it when its time is up or one of `cancels` fires.
  * A transfer that is still moving calls `extend()` to get its time anew.
  */
-export async function withDeadline(transfer, cancel) {
+export async function withDeadline(transfer, cancels) {
   const controller = new AbortController();
   const abort = () => controller.abort();
+  const isCancelled = () => cancels.some((cancel) => cancel?.aborted);
   let timer;
   let settled = false;
   function extend(milliseconds = PATIENCE) {
@@ -15,14 +16,16 @@ export async function withDeadline(transfer, cancel) {
   }
 
   extend();
-  cancel?.addEventListener('abort', abort);
+  cancels.forEach((cancel) => cancel?.addEventListener('abort', abort));
   try {
-    return await transfer(controller.signal, extend);
+    const answer = isCancelled() || (await transfer(controller.signal, extend));
+    if (!isCancelled()) return answer;
   } catch {
-    throw { code: controller.signal.aborted ? 'timeout' : 'unreachable' };
+    if (!isCancelled()) throw { code: controller.signal.aborted ? 'timeout' : 'unreachable' };
   } finally {
     settled = true;
     clearTimeout(timer);
-    cancel?.removeEventListener('abort', abort);
+    cancels.forEach((cancel) => cancel?.removeEventListener('abort', abort));
   }
+  throw { code: 'unreachable', cancelled: true };
 }

@@ -1,7 +1,10 @@
 import { io } from 'socket.io-client';
 import { SECOND } from '../../constants/phone';
+import { backoff } from '../../utils/backoff';
 
 const LONGEST_WAIT = 30 * SECOND;
+// A network that lets no socket through may still carry calls.
+const TIME_TO_CONNECT = 3 * SECOND;
 
 /**
  * Hears from the server that something has changed. `on` is `{ letter, account, gap, dropped, refused }`;
@@ -13,27 +16,27 @@ export function listenLive({ address, openSocket = io, token, on }) {
     path: `${path}/live`,
     transports: ['websocket'],
     forceNew: true,
+    autoConnect: false,
     reconnectionDelayMax: LONGEST_WAIT,
     auth: (give) => give({ token: token() }),
   });
-  let refusals = 0;
-  let stopped = false;
-  let timer;
+  const again = backoff(() => socket.connect(), SECOND / 10, LONGEST_WAIT);
+  let owedGap;
+
+  function tellGap() {
+    clearTimeout(owedGap);
+    on.gap();
+  }
 
   // The library reconnects by itself, except when the server turned it away.
-  async function comeBack() {
-    if (socket.active || stopped) return;
-    await on.refused();
-    if (!stopped)
-      timer = setTimeout(() => socket.connect(), Math.min(refusals++ * 2 * SECOND, LONGEST_WAIT));
-  }
+  const comeBack = () => socket.active || on.refused().then(again.failed);
 
   socket.on('letter', ({ id }) => on.letter(id));
   socket.on('account', on.account);
-  socket.on('gap', on.gap);
+  socket.on('gap', tellGap);
   socket.on('connect', () => {
-    refusals = 0;
-    on.gap();
+    again.succeeded();
+    tellGap();
   });
   socket.on('connect_error', comeBack);
   socket.on('disconnect', (reason) => {
@@ -43,11 +46,17 @@ export function listenLive({ address, openSocket = io, token, on }) {
   });
 
   return {
-    /** Skips what is left of the wait before the next try. */
-    hurry: () => socket.connected || stopped || socket.disconnect().connect(),
+    isListening: () => socket.connected,
+    /** Tries now. `gap` waits for the socket, so that nothing is fetched both before and after. */
+    connect() {
+      clearTimeout(owedGap);
+      owedGap = setTimeout(tellGap, TIME_TO_CONNECT);
+      again.skip();
+      socket.disconnect().connect();
+    },
     stop() {
-      stopped = true;
-      clearTimeout(timer);
+      clearTimeout(owedGap);
+      again.stop();
       socket.disconnect();
     },
   };

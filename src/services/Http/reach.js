@@ -1,47 +1,46 @@
 import { SECOND } from '../../constants/phone';
-
-const FIRST_WAIT = SECOND;
-const LONGEST_WAIT = 15 * SECOND;
+import { backoff } from '../../utils/backoff';
+import { quietly } from '../../utils/quietly';
 
 /**
  * Knows whether the server answers. The phone's own idea of being online is only a hint: an
- * intranet has no internet, and a hotspot has no server. `probe` makes one small call.
+ * intranet has no internet, and a hotspot has no server. `probe` makes one small call, whose
+ * answer is heard through `answered()` like any other.
  */
 export function watchReach({ device, probe, onChange }) {
+  const again = backoff(check, SECOND, 15 * SECOND);
   let online = true;
   let probing = false;
   let stopped = false;
-  let wait = FIRST_WAIT;
-  let timer;
+  let answers = 0;
 
   function settle(reached) {
-    clearTimeout(timer);
-    if (stopped) return;
-    if (!reached) timer = setTimeout(check, wait);
-    wait = reached ? FIRST_WAIT : Math.min(wait * 2, LONGEST_WAIT);
-    if (online !== reached) onChange((online = reached));
+    if (reached) again.succeeded();
+    else again.failed();
+    if (online !== reached && !stopped) onChange((online = reached));
   }
 
   async function check() {
     if (probing || stopped) return;
+    const before = answers;
     probing = true;
-    const reached = await probe().then(
-      () => true,
-      () => false,
-    );
+    await quietly(probe());
     probing = false;
-    settle(reached);
+    if (answers === before) settle(false);
   }
 
   const unsubscribe = device.onConnectionChange((connected) => connected === online || check());
 
   return {
     isOnline: () => online,
-    answered: () => settle(true),
+    answered() {
+      answers += 1;
+      settle(true);
+    },
     silent: check,
     stop() {
       stopped = true;
-      clearTimeout(timer);
+      again.stop();
       unsubscribe();
     },
   };

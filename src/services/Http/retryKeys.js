@@ -1,7 +1,5 @@
-import { MINUTE } from '../../constants/phone';
+import { DAY } from '../../constants/phone';
 import { isRefusal } from './failure';
-
-const REMEMBERED = 10 * MINUTE;
 
 /**
  * Makes `change(request)`. A request that is repeated before it has had a clear answer, by a second
@@ -13,7 +11,7 @@ export function withRetryKeys(client, device) {
   return async function change(request) {
     const call = JSON.stringify(request);
     const earlier = unanswered.get(call);
-    const key = earlier && Date.now() - earlier.at < REMEMBERED ? earlier.key : device.randomId();
+    const key = earlier && Date.now() - earlier.at < DAY ? earlier.key : device.randomId();
     unanswered.set(call, { key, at: Date.now() });
     try {
       const answer = await client.call({ ...request, headers: { 'Idempotency-Key': key } });

@@ -1,3 +1,4 @@
+import { quietly } from '../../utils/quietly';
 import { api, byCursor, pagedList } from '../api';
 
 const lettersApi = api.injectEndpoints({
@@ -17,30 +18,16 @@ const lettersApi = api.injectEndpoints({
       infiniteQueryOptions: byCursor,
       query:
         ({ queryArg, pageParam }) =>
-        async ({ client, letters }) => {
-          const page = await client.call({
-            url: '/letters',
-            params: { ...queryArg, cursor: pageParam },
-          });
-          letters.keepPage(queryArg, pageParam, page);
-          return page;
-        },
+        ({ letters }) =>
+          letters.fetchPage(queryArg, pageParam),
       providesTags: ['Lists'],
     }),
 
     letter: build.query({
       query:
         (id) =>
-        async ({ client, letters }) => {
-          try {
-            const letter = await client.call({ url: `/letters/${id}` });
-            letters.keepLetter(letter);
-            return letter;
-          } catch (failure) {
-            if (failure.status === 403) await letters.forget([id]);
-            throw failure;
-          }
-        },
+        ({ letters }) =>
+          letters.fetchLetter(id),
       providesTags: (_letter, _error, id) => [{ type: 'Letter', id }],
       // So that a confidential letter leaves memory with its screen, and each opening is recorded.
       keepUnusedDataFor: 0,
@@ -79,17 +66,19 @@ const lettersApi = api.injectEndpoints({
 export const letterArrived =
   (letter) =>
   (dispatch, _getState, { account }) => {
+    if (!account) return;
+    if (letter.deleted) quietly(account.desk.dropUploadsOf(letter.id));
     if (letter.receipt || letter.deleted) {
-      account?.letters.forget([letter.id]);
+      quietly(account.letters.forget([letter.id]));
     } else {
-      account?.letters.keepLetter(letter);
+      quietly(account.letters.keepLetter(letter));
       dispatch(
         lettersApi.util.updateQueryData('letter', letter.id, (shown) =>
           shown.revision > letter.revision ? shown : letter,
         ),
       );
     }
-    dispatch(api.util.invalidateTags(['Lists']));
+    account.listsChanged();
   };
 
 export const attachmentArrived = (letterId, attachment) =>

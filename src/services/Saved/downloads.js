@@ -2,6 +2,7 @@ import { isConfidential } from '@warkat/rules';
 import { SAVED_FILE_BYTES } from '../../constants/phone';
 import { inTurn } from '../../utils/inTurn';
 import { quietly } from '../../utils/quietly';
+import { same } from '../../utils/records';
 
 const headline = ({ id, subject, number, classification }) => ({
   id,
@@ -22,57 +23,63 @@ export async function openDownloads({
   room = SAVED_FILE_BYTES,
 }) {
   const turn = inTurn();
-  let kept = (await quietly(section.read('index'))) ?? [];
-  let closed = false;
-  onChange(kept);
+  const stored = await section.listFiles();
+  let kept = ((await quietly(section.read('index'))) ?? []).filter(({ attachment }) =>
+    stored.includes(attachment.id),
+  );
+  const find = (id) => kept.find(({ attachment }) => attachment.id === id);
 
-  const has = (id) => kept.some(({ attachment }) => attachment.id === id);
-
+  // The files go before the index is written, so that a full phone can still be rid of them.
   async function settle(next) {
     onChange((kept = next));
-    if (!kept.length) return section.wipe();
-    await section.write('index', kept);
-    for (const name of await section.listFiles()) if (!has(name)) await section.removeFile(name);
+    for (const name of await section.listFiles()) if (!find(name)) await section.removeFile(name);
+    await (kept.length ? section.write('index', kept) : section.remove('index'));
   }
+  if (stored.length > kept.length) await quietly(settle(kept));
+  else onChange(kept);
 
-  const drop = (unwanted) =>
-    turn(() => kept.some(unwanted) && settle(kept.filter((download) => !unwanted(download))));
+  const change = (next) => turn(() => same(next(), kept) || settle(next()));
+  const drop = (unwanted) => quietly(change(() => kept.filter((download) => !unwanted(download))));
 
   return {
     all: () => kept,
     drop,
-    wipe: () => turn(() => settle([])),
-    close: () => (closed = true),
+    wipe: () => change(() => []),
 
     /** An attachment's bytes, from the phone if it has them. */
     async read(attachment, letter, transfer) {
-      const own = has(attachment.id) && (await quietly(section.readFile(attachment.id)));
-      if (own && isConfidential(letter)) await openings.report(attachment.id);
+      const download = find(attachment.id);
+      const own = download && (await quietly(section.readFile(attachment.id)));
+      if (own && [letter, download.letter].some(isConfidential))
+        await openings.report(attachment.id);
       const isWhole = async (bytes) => (await device.cipher.digest(bytes)) === attachment.sha256;
       return own || client.download({ url: `/attachments/${attachment.id}`, isWhole, ...transfer });
     },
 
     keep: (attachment, letter, bytes) =>
       turn(async () => {
-        if (closed || has(attachment.id)) return;
+        if (find(attachment.id)) return;
         await section.writeFile(attachment.id, bytes);
         const next = [...kept, { attachment, letter: headline(letter) }];
         while (sizeOfDownloads(next) > room) next.shift();
         await settle(next);
+      }).catch(async (failure) => {
+        await drop((download) => download.attachment.id === attachment.id);
+        throw failure;
       }),
 
     /** Takes on a letter's present classification, and drops its scans that were withdrawn. */
-    follow: ({ id, classification, attachments }) =>
-      turn(async () => {
-        if (!kept.some(({ letter }) => letter.id === id)) return;
-        const stands = (file) =>
-          attachments?.some((now) => now.id === file.id && now.state === 'stored') ?? true;
-        await settle(
-          kept.flatMap(({ attachment, letter }) => {
-            if (letter.id !== id) return { attachment, letter };
-            return stands(attachment) ? { attachment, letter: { ...letter, classification } } : [];
-          }),
-        );
-      }),
+    async follow({ id, classification, attachments }) {
+      if (!kept.some(({ letter }) => letter.id === id)) return;
+      const stands = (file) =>
+        attachments?.some((now) => now.id === file.id && now.state !== 'withdrawn') ?? true;
+      await change(() =>
+        kept.flatMap((download) => {
+          const { attachment, letter } = download;
+          if (letter.id !== id) return download;
+          return stands(attachment) ? { attachment, letter: { ...letter, classification } } : [];
+        }),
+      );
+    },
   };
 }

@@ -1,102 +1,135 @@
-// The lists, and the letters in them, that stay readable with no connection.
+// Fetches lists and letters, and keeps them readable with no connection.
 import { isConfidential, LIMITS } from '@warkat/rules';
-import { SAVED_ROWS_A_LIST } from '../../constants/phone';
+import { PATIENCE } from '../../constants/phone';
 import { inTurn } from '../../utils/inTurn';
 import { quietly } from '../../utils/quietly';
-import { matchesSearch } from '../../utils/words';
+import { asConfidential, LIST, listName, matches, withPage } from './rows';
 
-const [LIST, LETTER] = ['list.', 'letter.'];
+const LETTER = 'letter.';
 
-/** Archive's filters have too many combinations to keep. */
-function listName({ box, filter = 'all', state = 'all', q: _search, ...others }) {
-  return Object.values(others).some(Boolean) ? null : `${LIST}${box}.${filter}.${state}`;
-}
-
-const SEARCHED = [
-  'number',
-  'agenda_number',
-  'subject',
-  'sender_unit_name',
-  'sender_external',
-  'external_addressee',
-  'first_recipient_name',
-];
-const matches = (row, search) =>
-  matchesSearch(
-    SEARCHED.map((field) => row[field]),
-    search,
-  );
-
-/** The saved rows with one fresh page laid over its part of them. */
-function withPage(rows, { items, next_cursor }, cursor) {
-  const start = cursor ? rows.findIndex((row) => row.cursor === cursor) + 1 : 0;
-  if (cursor && (!start || start >= SAVED_ROWS_A_LIST)) return undefined;
-  const end = rows.findIndex((row) => row.cursor === next_cursor) + 1;
-  const fresh = [...rows.slice(0, start), ...items];
-  const older = end ? rows.slice(end).filter((row) => !fresh.some(({ id }) => id === row.id)) : [];
-  return [...fresh, ...older].slice(0, SAVED_ROWS_A_LIST);
+/** Ids that have just been ruled out. For as long as a call can take, an older answer may follow. */
+function recentIds() {
+  const times = new Map();
+  return {
+    add: (id) => times.set(id, Date.now()),
+    has: (id) => Math.abs(Date.now() - times.get(id)) < PATIENCE,
+    clear: () => times.clear(),
+  };
 }
 
 export function openSavedLetters({ shelf, downloads, client }) {
   const fetching = inTurn();
+  const [refused, concealed] = [recentIds(), recentIds()];
+  // The lists that have been asked for since anything last changed.
+  const current = new Set();
   const named = async (kind) =>
     [...(await shelf.index()).keys()].filter((name) => name.startsWith(kind));
   const allRows = async () =>
     (await Promise.all((await named(LIST)).map(shelf.read))).flatMap((rows) => rows ?? []);
+  const scrubLists = async (without) =>
+    Promise.all((await named(LIST)).map((name) => shelf.scrub(name, without)));
+  const allowed = (rows) => rows.filter(({ id }) => !refused.has(id));
 
-  const keepLetter = (letter) =>
-    isConfidential(letter)
-      ? shelf.drop(LETTER + letter.id)
-      : shelf.put(LETTER + letter.id, letter, letter.revision);
+  async function keepLetter(letter) {
+    const { id, revision } = letter;
+    if (isConfidential(letter)) concealed.add(id);
+    await Promise.all([
+      concealed.has(id) || refused.has(id)
+        ? shelf.drop(LETTER + id)
+        : shelf.put(LETTER + id, letter, revision),
+      downloads.follow(concealed.has(id) ? { ...letter, classification: 'confidential' } : letter),
+    ]);
+  }
 
   /** Removes every trace of letters that the server now refuses. */
   async function forget(ids) {
     if (!ids.length) return;
-    const isRefused = (row) => ids.includes(row.id);
-    const without = (rows) =>
-      rows?.some(isRefused) ? rows.filter((row) => !isRefused(row)) : undefined;
+    ids.forEach(refused.add);
+    const held = await Promise.all(ids.map((id) => shelf.read(LETTER + id)));
+    const unlink = (letter) => ({ ...letter, thread: allowed(letter.thread) });
     await Promise.all([
+      ...held
+        .flatMap((letter) => letter?.thread ?? [])
+        .map(({ id }) => shelf.scrub(LETTER + id, unlink)),
       ...ids.map((id) => shelf.drop(LETTER + id)),
-      ...(await named(LIST)).map((name) => shelf.change(name, without)),
-      downloads.drop(({ letter }) => isRefused(letter)),
+      scrubLists(allowed),
+      downloads.drop(({ letter }) => ids.includes(letter.id)),
     ]);
   }
 
-  async function obey({ items = [], confidential_ids, refused_ids }) {
-    await Promise.all([
-      ...items.map(keepLetter),
-      ...items.map(downloads.follow),
-      ...confidential_ids.map((id) => shelf.drop(LETTER + id)),
-      ...confidential_ids.map((id) => downloads.follow({ id, classification: 'confidential' })),
-      forget(refused_ids),
-    ]);
+  /** Asks the server about letters, so many at a time, and keeps or drops them as it says. */
+  async function inquire(ids, atOnce, request) {
+    for (let start = 0; start < ids.length; start += atOnce) {
+      const asked = { ...request(ids.slice(start, start + atOnce)), holds: 'refused_ids' };
+      const { items = [], confidential_ids, refused_ids } = await client.call(asked);
+      const confidential = confidential_ids.map((id) => ({ id, classification: 'confidential' }));
+      await Promise.all([...[...items, ...confidential].map(keepLetter), forget(refused_ids)]);
+      if (confidential.length) await scrubLists((rows) => asConfidential(rows, confidential_ids));
+    }
   }
-
-  const fetchLetters = async (ids) =>
-    obey(await client.call({ url: '/letters/batch', params: { ids: ids.join() } }));
+  const fetchLetters = (all) =>
+    inquire(all, LIMITS.pageSize, (ids) => ({
+      url: '/letters/batch',
+      params: { ids: ids.join() },
+    }));
+  const recheck = (all) =>
+    inquire(all, LIMITS.recheck, (ids) => ({
+      method: 'POST',
+      url: '/letters/recheck',
+      data: { ids },
+    }));
 
   async function fetchChanged(rows) {
     const index = await shelf.index();
-    const isStale = (row) =>
-      isConfidential(row)
-        ? index.has(LETTER + row.id)
-        : !(index.get(LETTER + row.id)?.revision >= row.revision);
-    const ids = rows.filter(isStale).map(({ id }) => id);
-    if (ids.length) await fetchLetters(ids);
+    const isStale = ({ id, revision }) => !(index.get(LETTER + id)?.revision >= revision);
+    await fetchLetters(
+      rows.filter((row) => !isConfidential(row) && isStale(row)).map(({ id }) => id),
+    );
+  }
+
+  /** Keeps a page of the list `name`, and those of its letters that have changed. */
+  async function keepPage(name, cursor, page) {
+    const items = allowed(page.items);
+    let kept;
+    await Promise.all([
+      ...items.filter(isConfidential).map(keepLetter),
+      name &&
+        shelf.change(name, (rows = []) => (kept = withPage(rows, { ...page, items }, cursor))),
+    ]);
+    if (kept) await fetching(() => fetchChanged(items));
+  }
+
+  /** Gives two promises: of the `page`, and that it is `kept`. */
+  function askForPage(query, cursor) {
+    const name = !query.q && listName(query);
+    if (!cursor) current.add(name);
+    const page = client.call({ url: '/letters', params: { ...query, cursor }, holds: 'items' });
+    const kept = page.then((answer) => keepPage(name, cursor, answer));
+    kept.catch(() => current.delete(name));
+    return { page, kept };
   }
 
   return {
     forget,
-    keepLetter: (letter) => Promise.all([keepLetter(letter), downloads.follow(letter)]),
+    keepLetter,
+    recheck,
     count: async () => (await named(LETTER)).length,
+    fetchPage: (query, cursor) => askForPage(query, cursor).page,
+    /** After a live signal about them. */
+    refresh: (ids) => fetching(() => fetchLetters(ids)),
+    listsChanged: () => current.clear(),
+    /** Saves the first page of a list, unless a screen has fetched it since anything changed. */
+    stock: async (query) => current.has(listName(query)) || askForPage(query).kept,
 
-    /** Keeps a page of a list, and fetches those of its letters that have changed. */
-    async keepPage(query, cursor, page) {
-      const name = !query.q && listName(query);
-      if (!name) return;
-      let kept;
-      await shelf.change(name, (rows = []) => (kept = withPage(rows, page, cursor)));
-      if (kept) await quietly(fetching(() => fetchChanged(page.items)));
+    async fetchLetter(id) {
+      try {
+        const letter = await client.call({ url: `/letters/${id}`, holds: 'id' });
+        quietly(keepLetter(letter));
+        return letter;
+      } catch (failure) {
+        if (failure.code === 'no_access') await quietly(forget([id]));
+        throw failure;
+      }
     },
 
     /** The saved rows of a list. A search is answered from them, and is itself never stored. */
@@ -106,45 +139,29 @@ export function openSavedLetters({ shelf, downloads, client }) {
       return query.q ? rows?.filter((row) => matches(row, query.q)) : rows;
     },
 
-    /** The whole letter or else, marked `partial`, its list row and downloaded files. */
+    /** The whole letter or else, marked `partial`, its newest list row and its downloaded files. */
     async readLetter(id) {
       const whole = await shelf.read(LETTER + id);
       if (whole) return whole;
       const files = downloads.all().filter(({ letter }) => letter.id === id);
-      const row = (await allRows()).find((candidate) => candidate.id === id);
+      const rows = (await allRows()).filter((candidate) => candidate.id === id);
+      const [row] = rows.sort((a, b) => b.revision - a.revision);
       const lists = { recipients: [], dispositions: [], events: [], thread: [], actions: [] };
-      return (
-        row && {
-          ...row,
-          ...lists,
-          partial: true,
-          attachments: files.map(({ attachment }) => attachment),
-        }
-      );
-    },
-
-    /** After a live signal about one letter. */
-    async refresh(id) {
-      const held =
-        (await shelf.index()).has(LETTER + id) ||
-        downloads.all().some(({ letter }) => letter.id === id);
-      if (held) await quietly(fetching(() => fetchLetters([id])));
+      const attachments = files.map(({ attachment }) => attachment);
+      const { classification } = files[0]?.letter ?? row ?? {};
+      return row && { ...row, ...lists, classification, attachments, partial: true };
     },
 
     /** Asks the server about everything that the phone holds, after a time without signals. */
-    async recheck() {
+    async recheckAll() {
       const letters = (await named(LETTER)).map((name) => name.slice(LETTER.length));
       const others = [...(await allRows()), ...downloads.all().map(({ letter }) => letter)];
-      const ids = [...new Set([...letters, ...others.map(({ id }) => id)])];
-      while (ids.length) {
-        await obey(
-          await client.call({
-            method: 'POST',
-            url: '/letters/recheck',
-            data: { ids: ids.splice(0, LIMITS.recheck) },
-          }),
-        );
-      }
+      await recheck([...new Set([...letters, ...others.map(({ id }) => id)])]);
+    },
+
+    wipe() {
+      [refused, concealed, current].forEach((known) => known.clear());
+      return Promise.all([shelf.wipe(), downloads.wipe()]);
     },
   };
 }

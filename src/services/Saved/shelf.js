@@ -1,11 +1,14 @@
 import { SAVED_TEXT_BYTES } from '../../constants/phone';
 import { inTurn } from '../../utils/inTurn';
 import { quietly } from '../../utils/quietly';
+import { same } from '../../utils/records';
 
-/** Copies of the server's answers, in a bounded space: what was saved longest ago goes first. */
+/**
+ * Copies of the server's answers, in a bounded space. What was saved longest ago goes first, but
+ * letters, which have a revision, go before the lists that lead to them and the units that Compose needs.
+ */
 export function openShelf(section, room = SAVED_TEXT_BYTES) {
   const turn = inTurn();
-  let closed = false;
   let loading;
 
   /** Name → `{ size, revision }`, oldest first. */
@@ -26,11 +29,14 @@ export function openShelf(section, room = SAVED_TEXT_BYTES) {
 
   async function put(name, value, revision) {
     const entries = await index();
-    if (closed || entries.get(name)?.revision > revision) return;
+    if (entries.get(name)?.revision > revision) return;
     const size = await section.write(name, value, `${Date.now()}.${revision}`);
     entries.delete(name);
     entries.set(name, { size, revision });
-    while (sizeOf(entries) > room) await drop(entries.keys().next().value);
+    while (sizeOf(entries) > room) {
+      const names = [...entries.keys()];
+      await drop(names.find((other) => entries.get(other).revision) ?? names[0]);
+    }
   }
 
   return {
@@ -41,15 +47,22 @@ export function openShelf(section, room = SAVED_TEXT_BYTES) {
     change: (name, change) =>
       quietly(
         turn(async () => {
-          const value = change(await quietly(section.read(name)));
-          if (value) await put(name, value, 0);
+          const before = await quietly(section.read(name));
+          const value = change(before);
+          if (value && !same(value, before)) await put(name, value, 0);
         }),
       ),
+    /** Takes something out of a value that must not stay, or drops it all if the phone is too full. */
+    scrub: (name, without) =>
+      turn(async () => {
+        const before = await quietly(section.read(name));
+        const value = before && without(before);
+        if (same(value, before)) return;
+        await put(name, value, (await index()).get(name).revision).catch(() => drop(name));
+      }),
     drop: (name) => turn(() => drop(name)),
     index: () => turn(index),
     size: () => turn(async () => sizeOf(await index())),
-    wipe: () => turn(() => section.wipe().then(() => (loading = undefined))),
-    /** Answers that are still on their way are no longer kept. */
-    close: () => (closed = true),
+    wipe: () => turn(() => section.wipe().finally(() => (loading = undefined))),
   };
 }

@@ -1,12 +1,12 @@
 // All that exists while one user is signed in, wired together.
-import { DAY, HOUR, SAVED_DAYS } from '../../constants/phone';
+import { DAY, SAVED_DAYS } from '../../constants/phone';
 import { downloadsChanged } from '../../features/Saved/downloadsSlice';
 import { lockChanged, reachChanged, userChanged } from '../../features/Session/sessionSlice';
 import { entriesChanged, secondDraftMade, uploadMoved } from '../../features/Unsent/unsentSlice';
 import { quietly } from '../../utils/quietly';
+import { same } from '../../utils/records';
 import { api } from '../api';
 import { createClient } from '../Http/client';
-import { listenLive } from '../Http/live';
 import { watchReach } from '../Http/reach';
 import { withRetryKeys } from '../Http/retryKeys';
 import { attachmentArrived, letterArrived } from '../Letters/lettersApi';
@@ -17,40 +17,43 @@ import { openShelf } from '../Saved/shelf';
 import { startCourier } from '../Unsent/courier';
 import { openDesk } from '../Unsent/desk';
 import { openTray } from '../Unsent/tray';
+import { keepInTouch } from './contact';
 import { keepFresh } from './freshness';
 import { openLock } from './lock';
 
 /** `identity` is the stored session (identity.js). Nothing is sent before `wake()`. */
 export async function openAccount({ device, backend, store, identity, password, onEnd }) {
   const { vault, address } = identity;
-  let closed = false;
-  let live;
-  // An answer that arrives after sign-out must not reach the next user's screen.
-  const dispatch = (action) => closed || store.dispatch(action);
+  let stopped = false;
+  // Work that ends after sign-out must not reach the next user's screen.
+  const dispatch = (action) => stopped || store.dispatch(action);
+  const expired = () => stopped || onEnd('no_session');
 
   const watcher = { answered: () => reach.answered(), silent: () => reach.silent() };
   const credentials = {
     current: identity.tokens,
     renewed: (session) => identity.setTokens(session).then(() => adoptUser(session.user)),
-    expired: () => closed || onEnd('no_session'),
+    expired,
   };
   const client = createClient({ address, adapter: backend.adapter, device, credentials, watcher });
   const isOnline = () => reach.isOnline();
 
-  const shelf = openShelf(vault('saved'));
-  const openings = reportOpenings({ section: vault('openings'), client, device });
+  const shelf = openShelf(vault.section('saved'));
+  const openings = reportOpenings({ section: vault.section('openings'), client, device });
   const downloads = await openDownloads({
-    section: vault('downloads'),
+    section: vault.section('downloads'),
     client,
     device,
     openings,
     onChange: (kept) => dispatch(downloadsChanged(kept)),
   });
   const letters = openSavedLetters({ shelf, downloads, client });
-  const readsLetters = () => identity.user().role !== 'admin' && Boolean(identity.user().unit_id);
-  const freshness = keepFresh({ dispatch, client, shelf, letters, readsLetters });
+  const isOutOfTouch = () => Date.now() - identity.reachedAt() > SAVED_DAYS * DAY;
+  if (isOutOfTouch()) await letters.wipe();
 
-  const tray = await openTray(vault('unsent'), (entries) => dispatch(entriesChanged(entries)));
+  const tray = await openTray(vault.section('unsent'), (entries) =>
+    dispatch(entriesChanged(entries)),
+  );
   const courier = startCourier({
     tray,
     client,
@@ -64,68 +67,71 @@ export async function openAccount({ device, backend, store, identity, password, 
     },
   });
   const lock = await openLock({
-    section: vault('session'),
+    section: vault.section('session'),
     client,
     device,
     password,
     isOnline,
     onChange: (locked) => dispatch(lockChanged(locked)),
-    onGuessing: () => onEnd('no_session'),
+    onGuessing: expired,
   });
 
-  function wipeSaved() {
-    freshness.forgetStock();
-    return Promise.all([shelf.wipe(), downloads.wipe()]);
-  }
-
   async function startAfresh() {
-    await wipeSaved();
+    await letters.wipe();
     dispatch(api.util.resetApiState());
+    freshness.restockSoon();
   }
 
   async function adoptUser(user) {
     const before = identity.user();
-    if (closed) return;
-    if (user.role !== before.role || user.unit_id !== before.unit_id) await startAfresh();
+    if (stopped) return;
+    if (user.role !== before.role || user.unit_id !== before.unit_id) {
+      // An answer that is on its way may hold what this user no longer sees.
+      client.cutCalls();
+      await startAfresh();
+      courier.resume();
+    }
     await quietly(identity.setUser(user));
-    if (JSON.stringify(user) !== JSON.stringify(before)) dispatch(userChanged(user));
+    if (!same(user, before)) dispatch(userChanged(user));
   }
-  const refreshUser = () => quietly(client.call({ url: '/me' }).then(adoptUser));
+  const refreshUser = () => client.call({ url: '/me', holds: 'role' }).then(adoptUser);
 
-  const wipeIfOutOfTouch = () =>
-    Date.now() - identity.reachedAt() > SAVED_DAYS * DAY && startAfresh();
-  await wipeIfOutOfTouch();
-  // An acting head's days, and the Today card's, turn with no signal.
-  const hourly = setInterval(wake, HOUR);
-
-  const catchUp = () =>
-    Promise.all([refreshUser(), freshness.catchUp(), courier.resume(), openings.send()]);
-
-  function wake() {
-    lock.check();
-    wipeIfOutOfTouch();
-    live?.hurry();
-    live ??= listenLive({
+  const freshness = keepFresh({
+    store,
+    client,
+    shelf,
+    letters,
+    readsLetters: () => identity.user().role !== 'admin' && Boolean(identity.user().unit_id),
+    onFailure: () => contact.fellBehind(),
+  });
+  const contact = keepInTouch({
+    live: {
       address,
       openSocket: backend.openSocket,
       token: () => identity.tokens().access_token,
       on: {
         letter: freshness.letterChanged,
-        account: () => refreshUser().then(freshness.accountChanged),
-        gap: catchUp,
         dropped: watcher.silent,
-        refused: refreshUser,
+        refused: () => quietly(refreshUser()),
       },
-    });
-    return catchUp();
-  }
-
+    },
+    isOnline,
+    onWake() {
+      lock.check();
+      if (isOutOfTouch()) quietly(startAfresh());
+      courier.resume();
+    },
+    fetchMissed: () =>
+      refreshUser().then(() => Promise.all([freshness.catchUp(), openings.send()])),
+  });
   const reach = watchReach({
     device,
-    probe: () => client.call({ url: '/health' }),
+    probe: () => client.call({ url: '/health', holds: 'status' }),
     onChange(online) {
       dispatch(reachChanged(online));
-      if (online) wake();
+      if (!online) return contact.fellBehind();
+      courier.skipWait();
+      contact.wake();
     },
   });
 
@@ -136,17 +142,17 @@ export async function openAccount({ device, backend, store, identity, password, 
     letters,
     downloads,
     lock,
-    wake,
-    wipeSaved,
+    wake: contact.wake,
+    listsChanged: freshness.listsChanged,
     change: withRetryKeys(client, device),
     desk: openDesk({ tray, courier, device, user: identity.user }),
+    closeTray: tray.close,
 
-    /** Stops all work, and leaves what is stored as it is. */
-    async close() {
-      closed = true;
-      clearInterval(hourly);
-      [reach, live, freshness, courier].forEach((part) => part?.stop());
-      await Promise.all([shelf, downloads, tray, lock].map((part) => part.close()));
+    /** Stops all calls, timers and saving. Only the tray still takes what is typed. */
+    stop() {
+      stopped = true;
+      [reach, contact, freshness, courier, lock, client].forEach((part) => part.stop());
+      return vault.endSession();
     },
   };
 }

@@ -1,10 +1,9 @@
 // Keeps what is on screen, and what is saved, in step with the server.
 import { INBOX_FILTERS } from '@warkat/rules';
 import { MINUTE } from '../../constants/phone';
-import { quietly } from '../../utils/quietly';
 import { api, TAGS } from '../api';
 
-// One change often sends several signals; they are gathered for this long.
+// A change's answer and its signals come close together; they are gathered for this long.
 const GATHER_MS = 120;
 const RESTOCK_EVERY = 10 * MINUTE;
 const STOCK_LISTS = [
@@ -13,33 +12,48 @@ const STOCK_LISTS = [
   { box: 'archive' },
 ];
 
-export function keepFresh({ dispatch, client, shelf, letters, readsLetters }) {
+/** `onFailure` hears when a call that no screen waits for has failed, and owes a catchUp(). */
+export function keepFresh({ store, client, shelf, letters, readsLetters, onFailure }) {
   const staleTags = new Set();
   const staleLetters = new Set();
   let restockedAt = 0;
-  let timer;
+  let stopped = false;
+  let gathering, stocking;
+
+  /** Saves the lists that the user has not opened too, and what Compose needs to work offline. */
+  async function restock() {
+    restockedAt = Date.now();
+    try {
+      shelf.put('units', await client.call({ url: '/units', holds: 'items' }));
+      for (const query of STOCK_LISTS) await letters.stock(query);
+    } catch {
+      restockedAt = 0;
+      onFailure();
+    }
+  }
 
   function flush() {
     const ids = [...staleLetters];
-    dispatch(api.util.invalidateTags([...staleTags, ...ids.map((id) => ({ type: 'Letter', id }))]));
-    ids.forEach(letters.refresh);
+    const tags = [...staleTags, ...ids.map((id) => ({ type: 'Letter', id }))];
     staleTags.clear();
     staleLetters.clear();
-    timer = undefined;
+    gathering = undefined;
+    letters.listsChanged();
+    store.dispatch(api.util.invalidateTags(tags));
+    if (!readsLetters()) return;
+
+    // A letter on screen is fetched by its screen.
+    const shown = api.util.selectCachedArgsForQuery(store.getState(), 'letter');
+    letters.recheck(ids.filter((id) => shown.includes(id))).catch(onFailure);
+    letters.refresh(ids.filter((id) => !shown.includes(id))).catch(onFailure);
+
+    clearTimeout(stocking);
+    stocking = setTimeout(restock, Math.max(0, RESTOCK_EVERY - Math.abs(Date.now() - restockedAt)));
   }
 
   function mark(tags) {
     tags.forEach((tag) => staleTags.add(tag));
-    timer ??= setTimeout(flush, GATHER_MS);
-  }
-
-  /** Saves the lists that the user has not opened too, and what Compose needs to work offline. */
-  async function restock() {
-    await letters.recheck();
-    shelf.put('units', await client.call({ url: '/units' }));
-    for (const params of STOCK_LISTS)
-      await letters.keepPage(params, null, await client.call({ url: '/letters', params }));
-    return true;
+    if (!stopped) gathering ??= setTimeout(flush, GATHER_MS);
   }
 
   return {
@@ -47,15 +61,19 @@ export function keepFresh({ dispatch, client, shelf, letters, readsLetters }) {
       staleLetters.add(id);
       mark(['Lists']);
     },
-    accountChanged: () => mark(TAGS),
+    listsChanged: () => mark(['Lists']),
     async catchUp() {
       mark(TAGS);
-      if (!readsLetters() || Date.now() - restockedAt < RESTOCK_EVERY) return;
-      restockedAt = Date.now();
-      if (!(await quietly(restock()))) restockedAt = 0;
+      if (readsLetters()) await letters.recheckAll();
     },
-    /** The next catchUp() saves everything anew. */
-    forgetStock: () => (restockedAt = 0),
-    stop: () => clearTimeout(timer),
+    /** After a wipe. */
+    restockSoon() {
+      restockedAt = 0;
+      mark([]);
+    },
+    stop() {
+      stopped = true;
+      [gathering, stocking].forEach((timer) => clearTimeout(timer));
+    },
   };
 }

@@ -1,9 +1,11 @@
 // Who is signed in on this phone: tokens in the keystore, the profile in the account's vault.
+import { inTurn } from '../../utils/inTurn';
 import { quietly } from '../../utils/quietly';
 import { openVault } from '../Saved/vault';
 
 function holdIdentity(device, vault, storedTokens, storedProfile) {
-  const section = vault('session');
+  const section = vault.section('session');
+  const turn = inTurn();
   let [tokens, profile] = [storedTokens, storedProfile];
   let forgotten = false;
 
@@ -11,7 +13,7 @@ function holdIdentity(device, vault, storedTokens, storedProfile) {
     vault,
     accountId: tokens.accountId,
     address: profile.address,
-    tokens: () => (forgotten ? {} : tokens),
+    tokens: () => tokens,
     user: () => profile.user,
     /** When the server last confirmed the account. */
     reachedAt: () => profile.reachedAt,
@@ -19,15 +21,14 @@ function holdIdentity(device, vault, storedTokens, storedProfile) {
     // Stored before they are used: a refresh token that was used and then lost would end the session.
     async setTokens({ access_token, refresh_token }) {
       const next = { accountId: tokens.accountId, access_token, refresh_token };
-      if (!forgotten) await device.keystore.set('tokens', JSON.stringify(next));
+      await turn(() => forgotten || device.keystore.set('tokens', JSON.stringify(next)));
       tokens = next;
     },
     setUser: (user) =>
       section.write('profile', (profile = { ...profile, user, reachedAt: Date.now() })),
-    async forget() {
+    forget() {
       forgotten = true;
-      await device.keystore.remove('tokens');
-      await section.wipe();
+      return turn(() => device.keystore.remove('tokens'));
     },
   };
 }
@@ -48,9 +49,9 @@ export async function storeIdentity(device, address, session) {
 
 /** On iOS the keystore outlives a reinstall; tokens with no profile beside them are no session. */
 export async function findIdentity(device) {
-  const tokens = JSON.parse((await quietly(device.keystore.get('tokens'))) ?? null);
+  const tokens = JSON.parse(await device.keystore.get('tokens'));
   if (!tokens) return null;
   const vault = await openVault(device, tokens.accountId);
-  const profile = await quietly(vault('session').read('profile'));
+  const profile = await quietly(vault.section('session').read('profile'));
   return profile ? holdIdentity(device, vault, tokens, profile) : null;
 }

@@ -24,13 +24,15 @@ export async function openLock({
   onGuessing,
 }) {
   let activeAt = password ? Date.now() : ((await quietly(section.read('activeAt'))) ?? 0);
-  let storedAt = 0;
+  let storedAt;
   // A clock that was turned back counts as idle time too.
   const hasLainIdle = () => Date.now() - activeAt > IDLE || Date.now() < activeAt - MINUTE;
   let locked = hasLainIdle();
 
   function check() {
     if (!locked && hasLainIdle()) onChange((locked = true));
+    // So that no setting of the clock opens it again.
+    if (locked) activeAt = 0;
     if (storedAt !== activeAt) quietly(section.write('activeAt', (storedAt = activeAt)));
   }
 
@@ -55,7 +57,8 @@ export async function openLock({
     if (!known) throw { code: 'unreachable' };
     const tries = known.tries + 1;
     await section.write('password', { ...known, tries });
-    if (tries <= OFFLINE_TRIES && (await stretch(typed, known.salt)) === known.hash) return;
+    if (tries <= OFFLINE_TRIES && (await stretch(typed, known.salt)) === known.hash)
+      return section.write('password', { ...known, tries: 0 });
     if (tries >= OFFLINE_TRIES) onGuessing();
     throw invalid({ password: 'wrong_password' });
   }
@@ -81,11 +84,11 @@ export async function openLock({
       const askServer = () =>
         client.call({ method: 'POST', url: '/me/unlock', data: { password: typed } });
       if (isOnline())
-        await askServer().catch((failure) =>
-          failure.status < 500 ? Promise.reject(failure) : recognize(typed),
+        await askServer().then(
+          () => remember(typed),
+          (failure) => (failure.status < 500 ? Promise.reject(failure) : recognize(typed)),
         );
       else await recognize(typed);
-      remember(typed);
       unlock();
     },
 
@@ -94,9 +97,6 @@ export async function openLock({
       remember(data.password);
     },
 
-    async close() {
-      clearInterval(timer);
-      await remembering;
-    },
+    stop: () => clearInterval(timer),
   };
 }

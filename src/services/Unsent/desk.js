@@ -1,6 +1,15 @@
 // What the Compose, Register and Scan screens do to unsent work.
 import { attachmentType, cleanLine, LIMITS } from '@warkat/rules';
-import { asSaved, newEntry, rebased, withoutFile, withoutNewestWork, withTyping } from './entry';
+import { quietly } from '../../utils/quietly';
+import {
+  asSaved,
+  newEntry,
+  rebased,
+  withoutFile,
+  withoutFiles,
+  withoutNewestWork,
+  withTyping,
+} from './entry';
 
 /** The end of an overlong name is kept, since it holds the file's extension. */
 const tidyName = (name) => [...cleanLine(name)].slice(-LIMITS.fileName).join('') || '-';
@@ -26,6 +35,7 @@ export function openDesk({ tray, courier, device, user }) {
   }
 
   const set = (id, fields) => tray.update(id, (entry) => ({ ...entry, ...fields(entry) }));
+  const dropFiles = (id, chosen) => tray.update(id, (entry) => withoutFiles(entry, chosen));
 
   /** Adds a photographed page to the scan, or puts it in the place of the page `retaken`. */
   async function addPage(id, { bytes, width, height }, retaken) {
@@ -47,17 +57,25 @@ export function openDesk({ tray, courier, device, user }) {
     /** The work on a letter: what is already there, or else a start from `{ version, values }`. */
     entryFor(letterId, start) {
       const known = tray.all().find((entry) => entry.letterId === letterId);
-      return known
-        ? rebased(known, start)
-        : newEntry({ id: device.randomId(), letterId, ...start });
+      if (known)
+        quietly(tray.update(known.id, (entry) => rebased(entry, start), { announce: false }));
+      return tray.get(known?.id) ?? newEntry({ id: device.randomId(), letterId, ...start });
     },
 
     type: (id, values) =>
       tray.update(id, (entry) => withTyping(entry, { values }), { announce: false }),
     removeFile: (id, fileId) => tray.update(id, (entry) => withoutFile(entry, fileId)),
     discard: (id) => tray.update(id, withoutNewestWork),
-    dropUpload: (id, fileId) =>
-      set(id, ({ files }) => ({ files: files.filter((file) => file.id !== fileId) })),
+    dropUpload: (id, fileId) => dropFiles(id, (file) => file.id === fileId),
+    /** For a draft that the user has deleted. */
+    dropUploadsOf: (letterId) =>
+      Promise.all(
+        tray
+          .all()
+          .map(({ id }) =>
+            dropFiles(id, (file) => file.stage === 'announced' && file.letterId === letterId),
+          ),
+      ),
     dismissReceipt: (id) => set(id, () => ({ receipt: null })),
     arrangePages: (id, arrange) => set(id, ({ pages }) => ({ pages: arrange(pages) })),
 
@@ -86,8 +104,21 @@ export function openDesk({ tray, courier, device, user }) {
 
     /** Saves the form, which is safe from here on, and gives the outcome of the courier's first try. */
     async save(id, values) {
-      await tray.update(id, (entry) => asSaved(withTyping(entry, { values }), user().unit_id));
-      return courier.send(id, { insist: true });
+      // Behind all others, also when the phone's clock has been set back.
+      const at = Math.max(Date.now(), ...tray.all().map((entry) => entry.at + 1));
+      const release = tray.hold(tray.get(id));
+      try {
+        await tray.update(id, (entry) =>
+          asSaved(withTyping(entry, { values }), { unitId: user().unit_id, at }),
+        );
+        return await courier.send(id);
+      } catch (failure) {
+        // It shows as waiting, so it must go once the phone has room for it.
+        courier.resume();
+        throw failure;
+      } finally {
+        release();
+      }
     },
   };
 }

@@ -3,14 +3,19 @@
 //   id, letterId   the entry, and the letter on the server that it makes or changes
 //   version, base  the version and values of that letter which the work started from; version is null
 //                  until the server has the letter
+//   at             its place in the queue: when it was saved, or begun
+//   unitId         the unit that its user was in when they saved it
 //   typed          { values, removedIds }: what is in the form. It stays on the phone.
 //   saved          the same, once the user has saved: waiting for its turn
 //   sending        a request that may have reached the server. It is repeated unchanged until answered.
-//   files          { id, blob, file_name, size_bytes, mime, stage, failure }, sealed on the phone.
-//                  The stage goes from typed to saved to announced, and then the file is uploaded.
+//   files          { id, blob, file_name, size_bytes, mime, stage, letterId, failure }, sealed on the
+//                  phone. The stage goes from typed to saved to announced, and then the file is
+//                  uploaded to the letter on which it was announced.
 //   pages          a scan that is being made
 //   atCamera       set while the camera is open for one of those pages
 //   refusal        why the server did not take `saved`
+//   unlinked       set when the letter that this one replies to is out of the user's sight
+//   answer         { number, agenda_number, receipt } of the server's last answer
 //   receipt        what the server gave for a confidential letter, until the user has seen it
 import { isRegistered } from '@warkat/rules';
 import { changesIn, same } from '../../utils/records';
@@ -21,6 +26,7 @@ export const newEntry = ({ id, letterId, version = null, values }) => ({
   version,
   base: values,
   at: Date.now(),
+  unitId: null,
   typed: null,
   saved: null,
   sending: null,
@@ -28,6 +34,8 @@ export const newEntry = ({ id, letterId, version = null, values }) => ({
   pages: [],
   atCamera: null,
   refusal: null,
+  unlinked: false,
+  answer: null,
   receipt: null,
 });
 
@@ -41,6 +49,7 @@ export const hasTyping = (entry) =>
   entry.pages.length > 0 ||
   entry.files.some(({ stage }) => stage === 'typed');
 export const isWaiting = (entry) => Boolean(entry.sending ?? entry.saved);
+export const isDue = (entry) => isWaiting(entry) && !entry.refusal;
 export const isSpent = (entry) =>
   !hasTyping(entry) &&
   !isWaiting(entry) &&
@@ -52,8 +61,22 @@ export const blobsOf = (entry) => [...entry.files, ...entry.pages].map(({ blob }
 
 const isOnItsWay = (entry, file) =>
   entry.sending?.request.data.coming_files.some(({ id }) => id === file.id);
-const restage = (files, stage, chosen) =>
-  files.map((file) => (chosen(file) ? { ...file, stage } : file));
+const amend = (files, fields, chosen) =>
+  files.map((file) => (chosen(file) ? { ...file, ...fields } : file));
+
+/** Whether a refusal says that someone else has changed, submitted, sent or deleted this draft. */
+export const hasMovedOn = (entry, { code }) =>
+  !isIncoming(entry) && ['stale_version', 'wrong_state', 'no_access'].includes(code);
+
+export const withoutFiles = (entry, chosen) => ({
+  ...entry,
+  files: entry.files.filter((file) => !chosen(file)),
+});
+
+export const withFailedUpload = (entry, fileId, failure) => ({
+  ...entry,
+  files: amend(entry.files, { failure }, ({ id }) => id === fileId),
+});
 
 /** Typing that has been undone again is no typing. */
 export function withTyping(entry, change) {
@@ -65,8 +88,8 @@ export function withTyping(entry, change) {
 
 export function withoutFile(entry, id) {
   const justAdded = entry.files.some((file) => file.id === id && file.stage === 'typed');
-  if (justAdded) return { ...entry, files: entry.files.filter((file) => file.id !== id) };
-  return withTyping(entry, { removedIds: [...contentOf(entry).removedIds, id] });
+  if (justAdded) return withoutFiles(entry, (file) => file.id === id);
+  return withTyping(entry, { removedIds: [...new Set([...contentOf(entry).removedIds, id])] });
 }
 
 /** Throws away the newest layer of work: the typing or, if there is none, what is saved but unsent. */
@@ -86,21 +109,40 @@ export function withoutNewestWork(entry) {
   };
 }
 
-export function asSaved(entry, unitId) {
-  const { values, removedIds } = contentOf(entry);
-  const files = entry.files.filter(({ id }) => !removedIds.includes(id));
-  return {
-    ...entry,
-    at: isWaiting(entry) ? entry.at : Date.now(),
-    typed: null,
-    saved: { values, removedIds, unitId },
-    files: restage(files, 'saved', ({ stage }) => stage === 'typed'),
-    refusal: null,
-  };
+/** A save that changes nothing is not sent: it would add an event, or make a second draft of nothing. */
+function withoutIdleSave(entry) {
+  const { saved, sending, version, base, files } = entry;
+  const idle =
+    saved &&
+    !sending &&
+    version !== null &&
+    same(saved.values, base) &&
+    !saved.removedIds.length &&
+    !files.some(({ stage }) => stage === 'saved');
+  return idle ? { ...entry, saved: null } : entry;
 }
 
-/** Turns what is saved into the request that carries it. */
+export function asSaved(entry, { unitId, at }) {
+  const { values, removedIds } = contentOf(entry);
+  const neverLeft = (id) =>
+    entry.files.some(
+      (file) => file.id === id && file.stage === 'saved' && !isOnItsWay(entry, file),
+    );
+  const { files } = withoutFiles(entry, ({ id }) => removedIds.includes(id));
+  return withoutIdleSave({
+    ...entry,
+    at: isWaiting(entry) ? entry.at : at,
+    unitId,
+    typed: null,
+    saved: { values, removedIds: removedIds.filter((id) => !neverLeft(id)) },
+    files: amend(files, { stage: 'saved' }, ({ stage }) => stage === 'typed'),
+    refusal: null,
+  });
+}
+
+/** Turns what is saved into the request that carries it, unless one is still unanswered. */
 export function asSending(entry, key) {
+  if (entry.sending) return entry;
   const { letterId, version, base, saved } = entry;
   const coming_files = entry.files
     .filter(({ stage }) => stage === 'saved')
@@ -110,13 +152,20 @@ export function asSending(entry, key) {
       ? {
           method: 'POST',
           url: '/letters',
-          data: { ...saved.values, id: letterId, for_unit_id: saved.unitId, coming_files },
+          data: {
+            ...saved.values,
+            ...(entry.unlinked && { reply_to_id: null }),
+            id: letterId,
+            for_unit_id: entry.unitId,
+            coming_files,
+          },
         }
       : {
           method: 'PATCH',
           url: `/letters/${letterId}`,
           data: {
-            ...changesIn(saved.values, base),
+            // A draft goes whole, since the server drops addressing that the form still holds.
+            ...(isIncoming(entry) ? changesIn(saved.values, base) : saved.values),
             version,
             coming_files,
             removed_file_ids: saved.removedIds,
@@ -130,40 +179,74 @@ export function asSending(entry, key) {
 }
 
 export function asAccepted(entry, letter) {
-  return {
+  const { sending, letterId } = entry;
+  const { number, agenda_number, receipt } = letter;
+  const remaining = (content) =>
+    content && {
+      ...content,
+      removedIds: content.removedIds.filter((id) => !sending.removedIds.includes(id)),
+    };
+  return withoutIdleSave({
     ...entry,
+    typed: remaining(entry.typed),
+    saved: remaining(entry.saved),
     sending: null,
-    base: entry.sending.values,
+    base: sending.values,
     // A repeated request is answered with today's letter, which may hold someone else's change too.
     version: Math.min(letter.version ?? Infinity, (entry.version ?? 0) + 1),
-    files: restage(entry.files, 'announced', (file) => isOnItsWay(entry, file)),
-    receipt: letter.receipt && isIncoming(entry) ? letter : null,
-  };
+    files: amend(entry.files, { stage: 'announced', letterId }, (file) => isOnItsWay(entry, file)),
+    answer: { number, agenda_number, receipt },
+    receipt: receipt && isIncoming(entry) ? letter : null,
+  });
 }
 
-/** If the user has saved again meanwhile, the newer work gets its own try. */
-export function asRefused(entry, refusal) {
-  // A correction sends only the fields that it changes, so once the user knows, it may go on top.
-  const version = refusal.details?.version ?? entry.version;
-  return entry.saved
-    ? { ...entry, sending: null }
-    : { ...entry, sending: null, saved: entry.sending, refusal, version };
+/** Puts the newest that the user has saved back in the queue. */
+function requeued(entry) {
+  const { values, removedIds } = contentOf({ ...entry, typed: null });
+  return { ...entry, saved: { values, removedIds }, sending: null };
 }
 
-/** The draft has moved on without this phone, so this work becomes a letter of its own. */
-export function asSecondDraft(entry, newId) {
-  const files = entry.files.map((file) =>
-    file.stage === 'typed' ? file : { ...file, id: newId(), stage: 'saved', failure: null },
-  );
+/** Makes files ready to be announced anew, under ids that no other letter can have taken. */
+function refiled(entry, chosen, newId) {
+  const ids = new Map(entry.files.filter(chosen).map(({ id }) => [id, newId()]));
+  const { typed } = entry;
   return {
     ...entry,
-    letterId: newId(),
-    version: null,
-    saved: entry.saved ?? entry.sending,
-    sending: null,
-    files,
+    typed: typed && { ...typed, removedIds: typed.removedIds.map((id) => ids.get(id) ?? id) },
+    files: entry.files.map((file) =>
+      ids.has(file.id) ? { ...file, id: ids.get(file.id), stage: 'saved', failure: null } : file,
+    ),
   };
 }
+
+const asNewLetter = (entry, newId) => ({
+  ...refiled(entry, ({ stage }) => stage === 'saved', newId),
+  letterId: newId(),
+  version: null,
+});
+
+/**
+ * What follows when the server says no to `sending`. Mostly the work waits for the user to mend it,
+ * but if they have saved again meanwhile, the newer work gets its own try.
+ */
+export function asRefused(entry, refusal, newId) {
+  const again = requeued(entry);
+  const told = entry.saved ? again : { ...again, refusal };
+  if (entry.version === null) {
+    if (refusal.code === 'no_access' && entry.sending.request.data.reply_to_id)
+      return { ...again, unlinked: true };
+    // An earlier try may have got through, and then the server would ignore a mended one of that id.
+    return asNewLetter(told, newId);
+  }
+  // This work becomes a second draft.
+  if (hasMovedOn(entry, refusal)) return asNewLetter(again, newId);
+  // A correction sends only the fields that it changes, so once the user knows, it may go on top.
+  return { ...told, version: told.refusal?.details?.version ?? entry.version };
+}
+
+/** A file that its draft no longer takes is saved anew, and so ends up in a second draft. */
+export const withFileTurnedAway = (entry, fileId, newId) =>
+  refiled({ ...requeued(entry), sending: entry.sending }, ({ id }) => id === fileId, newId);
 
 /**
  * Moves an entry onto the letter as the server now has it, when that can lose nothing: it holds no
@@ -171,7 +254,7 @@ export function asSecondDraft(entry, newId) {
  */
 export function rebased(entry, { version, values }) {
   const mayMove = !entry.sending && (isIncoming(entry) || !(entry.typed ?? entry.saved));
-  if (!mayMove || !(version > entry.version)) return entry;
+  if (!mayMove || entry.version === null || !(version >= entry.version)) return entry;
   const moved = (content) =>
     content && { ...content, values: { ...values, ...changesIn(content.values, entry.base) } };
   return { ...entry, version, base: values, typed: moved(entry.typed), saved: moved(entry.saved) };

@@ -20,7 +20,7 @@ async function loadEntries(section) {
 export async function openTray(section, onChange) {
   const entries = await loadEntries(section);
   const onDisk = new Map(entries);
-  const inForms = new Set();
+  const holds = new Set();
   const turn = inTurn();
   let closed = false;
 
@@ -40,7 +40,7 @@ export async function openTray(section, onChange) {
 
   function put(entry, { announce = true } = {}) {
     if (closed) return Promise.reject({ code: 'no_session' });
-    if (isSpent(entry) && !inForms.has(entry.id)) entries.delete(entry.id);
+    if (isSpent(entry) && ![...holds].some(({ id }) => id === entry.id)) entries.delete(entry.id);
     else entries.set(entry.id, entry);
     if (announce) onChange(all());
     return turn(() => store(entry.id));
@@ -57,17 +57,19 @@ export async function openTray(section, onChange) {
     writeBlob: section.writeFile,
     /** While a form shows an entry it stays, even with nothing in it, and so keeps its version. */
     hold(entry) {
-      inForms.add(entry.id);
-      quietly(put(entry));
+      const hold = { id: entry.id };
+      holds.add(hold);
+      quietly(put(entries.get(entry.id) ?? entry));
       return () => {
-        inForms.delete(entry.id);
+        holds.delete(hold);
         quietly(update(entry.id, (current) => current));
       };
     },
-    /** Lets the writes under way end. What is stored waits for the next sign-in. */
-    close: () => {
+    /** Stores all that is not stored yet. It then waits for the next sign-in. */
+    close() {
       closed = true;
-      return turn(() => {});
+      const ids = new Set([...entries.keys(), ...onDisk.keys()]);
+      return Promise.all([...ids].map((id) => quietly(turn(() => store(id)))));
     },
   };
 }

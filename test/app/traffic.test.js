@@ -1,0 +1,123 @@
+// What the app asks of a slow line. Time is faked throughout, so the in-memory stand-in answers.
+import { EventEmitter } from 'node:events';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { HOUR, MINUTE, SECOND } from '../../src/constants/phone.js';
+import { memoryOffice } from '../support/backends.js';
+import { somePdf } from '../support/files.js';
+import { HeadlessPhone, LOST_REQUEST } from '../support/headless-phone.js';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+/** Connects half a second after it is asked to, unless the network is `blocking` sockets. */
+function slowSocket(network) {
+  const socket = new EventEmitter();
+  let timer;
+  return Object.assign(socket, {
+    connect() {
+      if (!network.blocking)
+        timer = setTimeout(() => socket.emit('connect', (socket.connected = true)), 500);
+    },
+    disconnect() {
+      clearTimeout(timer);
+      return Object.assign(socket, { connected: false });
+    },
+  });
+}
+
+const showInbox = (phone) => [
+  phone.watch('counts'),
+  phone.watch('letters', { box: 'inbox', filter: 'all' }),
+];
+
+/** How often each call is made from the last count until `time` from now. */
+async function callsWithin(phone, time) {
+  await vi.advanceTimersByTimeAsync(time);
+  const tally = {};
+  for (const call of phone.calls.splice(0).map((text) => text.replace(/[\da-f-]{36}/, ':id')))
+    tally[call] = (tally[call] ?? 0) + 1;
+  return tally;
+}
+
+async function clerkAtInbox(network = {}) {
+  const office = await memoryOffice();
+  const letter = await office.opsHead.registerLetter();
+  const phone = await new HeadlessPhone({
+    address: 'https://memory.invalid',
+    adapter: office.memory.adapter,
+    openSocket: () => slowSocket(network),
+  }).start();
+  await phone.signIn(office.opsClerk);
+  showInbox(phone);
+  return { ...office, letter, phone, atSignIn: await callsWithin(phone, MINUTE) };
+}
+
+const AT_START = {
+  'GET /me': 1,
+  // The two on screen are asked for again once the socket listens; five more lists are saved.
+  'GET /counts': 2,
+  'GET /letters': 7,
+  'GET /units': 1,
+  'POST /letters/recheck': 1,
+};
+
+test.each([false, true])(
+  'sign-in and a cold start fetch no letter twice (sockets blocked: %s)',
+  async (blocking) => {
+    const { phone, atSignIn } = await clerkAtInbox({ blocking });
+    expect(atSignIn).toEqual({ ...AT_START, 'POST /auth/sign-in': 1, 'GET /letters/batch': 1 });
+    showInbox(await phone.start());
+    expect(await callsWithin(phone, 50 * MINUTE)).toEqual(AT_START);
+  },
+);
+
+test('a signal costs three calls, and the lists not on screen follow within ten minutes', async () => {
+  const { opsHead, phone } = await clerkAtInbox();
+  phone.socket.emit('letter', await opsHead.registerLetter());
+  expect(await callsWithin(phone, MINUTE)).toEqual({
+    'GET /counts': 1,
+    'GET /letters': 1,
+    'GET /letters/batch': 1,
+  });
+  expect(await callsWithin(phone, 10 * MINUTE)).toEqual({ 'GET /units': 1, 'GET /letters': 5 });
+  expect(await phone.account.letters.readList({ box: 'inbox', filter: 'unread' })).toHaveLength(2);
+});
+
+test('a trip to the camera costs nothing', async () => {
+  const { phone } = await clerkAtInbox();
+  phone.account.wake();
+  expect(await callsWithin(phone, MINUTE)).toEqual({});
+});
+
+test.each([
+  ['POST /letters', /^POST \/letters$/, 35],
+  ['POST /letters/:id/attachments', /attachments$/, 10],
+  ['POST /letters/recheck', /recheck|batch/, 20],
+])(
+  '%s is tried ever less often while it fails, and goes by itself in the end',
+  async (call, pattern, most) => {
+    const { letter, phone } = await clerkAtInbox();
+    const mend = phone.trap(pattern, LOST_REQUEST, Infinity);
+    phone.socket.emit('letter', letter);
+    await phone.compose().finish({ subject: 'Apel' }, [somePdf()]);
+    expect((await callsWithin(phone, 55 * MINUTE))[call]).toBeLessThanOrEqual(most);
+    mend();
+    expect((await callsWithin(phone, HOUR))[call]).toBeGreaterThan(0);
+    await phone.synced();
+  },
+);
+
+test('no timer and no socket outlives a sign-out', async () => {
+  const { letter, phone } = await clerkAtInbox();
+  phone.trap(/attachments$/, LOST_REQUEST, Infinity);
+  await phone.register().finish({}, [somePdf()]);
+  phone.connected = false;
+  await phone.register().finish();
+  phone.socket.emit('letter', letter);
+  const { wake } = phone.account;
+  await phone.services.signOut();
+  wake();
+  await callsWithin(phone, SECOND / 5);
+  expect([vi.getTimerCount(), phone.socket.connected]).toEqual([0, false]);
+  expect(await callsWithin(phone, 2 * HOUR)).toEqual({});
+});
