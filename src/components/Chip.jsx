@@ -6,7 +6,15 @@ const SHAPE =
   'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1.5 active:opacity-70';
 
 /** A choice in a form: a `checkbox` or `radio`, or with an `icon` a `button`. */
-export function Chip({ label, spoken = label, role = 'checkbox', chosen, icon, onPress }) {
+export function Chip({
+  label,
+  spoken = label,
+  role = 'checkbox',
+  chosen,
+  icon,
+  ground = 'bg-well',
+  onPress,
+}) {
   const tone = chosen ? 'ink' : 'strong';
   const mark = icon ?? (chosen && 'checkmark');
   return (
@@ -15,7 +23,7 @@ export function Chip({ label, spoken = label, role = 'checkbox', chosen, icon, o
       aria-label={spoken}
       aria-checked={role === 'button' ? undefined : Boolean(chosen)}
       onPress={onPress}
-      className={`${SHAPE} ${chosen ? 'bg-green' : 'bg-well'}`}
+      className={`${SHAPE} ${chosen ? 'bg-green' : ground}`}
     >
       {mark && <Icon name={mark} tone={tone} size={16} />}
       <Words look="label" tone={tone} className="shrink">

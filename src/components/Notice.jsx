@@ -36,7 +36,7 @@ export function Remark({ tone = 'info', icon = ICONS[tone], title, text, childre
 /** What fills a page that has nothing else to show. */
 export function Notice({ icon, tone = 'accent', title, hint, children }) {
   return (
-    <View className="items-center gap-3 px-6 py-10">
+    <View className="items-center gap-3 px-12 py-6">
       <View className={`h-20 w-20 items-center justify-center rounded-full ${TINTS[tone]}`}>
         <Icon name={icon} tone={tone} size={36} />
       </View>

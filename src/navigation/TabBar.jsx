@@ -26,19 +26,17 @@ function Tab({ name, active, badge, onPress }) {
       onPress={onPress}
       className="min-h-16 flex-auto items-center justify-center gap-1 py-2 active:opacity-60"
     >
-      <View>
-        <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} size={23} />
-        {badge > 0 && (
-          <View className="absolute -top-2 left-4 min-w-5 items-center rounded-full bg-badge px-1.5 py-0.5">
-            <Words look="tag" tone="on-ink" maxFontSizeMultiplier={1.2}>
-              {badge > 999 ? '999+' : badge}
-            </Words>
-          </View>
-        )}
-      </View>
+      <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} size={23} />
       <Words look="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Words>
+      {badge > 0 && (
+        <View className="absolute left-1/2 top-1 ml-1 min-w-5 items-center rounded-full bg-badge px-1.5 py-0.5">
+          <Words look="tag" tone="on-ink" maxFontSizeMultiplier={1.2}>
+            {badge > 999 ? '999+' : badge}
+          </Words>
+        </View>
+      )}
     </Pressable>
   );
 }

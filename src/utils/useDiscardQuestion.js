@@ -15,11 +15,11 @@ export function useDiscardQuestion() {
     });
 }
 
-/** Asks that question when the user leaves the screen of a form with unsaved changes. */
-export function useLeaveGuard(form, saved = false) {
+/** Asks that question when the user leaves a screen on which something is `unsaved`. */
+export function useLeaveGuard(unsaved, what) {
   const navigation = useNavigation();
   const mayDiscard = useDiscardQuestion();
-  usePreventRemove(form.dirty && !form.isSubmitting && !saved, async ({ data }) => {
-    if (await mayDiscard()) navigation.dispatch(data.action);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (await mayDiscard(what)) navigation.dispatch(data.action);
   });
 }

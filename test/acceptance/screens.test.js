@@ -57,6 +57,7 @@ test('the screens before and between sessions', async ({ office, phoneOf }) => {
   await phone.context.route('**/letters?*', (route) =>
     route.fulfill({ status: 500, json: { code: 'server_fault' } }),
   );
+  await phone.restart();
   await phone.tab(tabs.Archive);
   await phone.stop('archive-error', texts.errors.server_fault);
   await phone.context.unroute('**/letters?*');
@@ -121,12 +122,8 @@ test("a head's screens", async ({ office, phoneOf }) => {
   await phone.visit(phone.tap(actions.done), 'report', texts.notes.done.hint, phone.close);
   await phone.tap(common.more);
   await phone.stop('letter-menu', actions.openings);
-  await phone.visit(
-    phone.control('menuitem', actions.openings).click(),
-    'openings',
-    /×/,
-    phone.close,
-  );
+  await phone.page.keyboard.press('Escape');
+  await phone.visit(phone.menu(common.more, actions.openings), 'openings', /×/, phone.close);
   await phone.tap(actions.archive);
   await phone.stop('question', texts.questions.archive.title);
   await phone.visit(

@@ -46,5 +46,8 @@ export function Field({ label, fault, hint, optional, children }) {
   );
 }
 
-export const wellOf = (fault) =>
-  `min-h-12 flex-row items-center rounded-3xl border bg-card ${fault ? 'border-danger' : 'border-line'}`;
+/** The classes of the pill around a control. */
+export function wellOf(fault, focused) {
+  const resting = focused ? 'border-accent' : 'border-edge';
+  return `min-h-12 flex-row items-center rounded-3xl border bg-card ${fault ? 'border-danger' : resting}`;
+}

@@ -10,7 +10,7 @@ import { PickerField } from './PickerField';
 
 function OptionPicker({ label, options, value, setValue }) {
   const { colors } = usePalette();
-  const text = { color: colors.strong, fontSize: 16 };
+  const text = { color: colors.strong, fontSize: 16, fontFamily: 'System' };
   return (
     <Picker
       aria-label={label}

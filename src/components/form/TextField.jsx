@@ -15,6 +15,7 @@ export function TextField({ form, name, label, hint, optional, icon, lines, afte
   const field = useField({ form, name, label });
   const { colors } = usePalette();
   const services = useServices();
+  const [focused, setFocused] = useState(false);
 
   function type(text) {
     // The keyboard's taps never reach the app, yet they are not idleness.
@@ -24,13 +25,17 @@ export function TextField({ form, name, label, hint, optional, icon, lines, afte
 
   return (
     <Field {...field} hint={hint} optional={optional}>
-      <View className={`${wellOf(field.fault)} ${icon ? 'pl-4' : ''} ${after ? 'pr-1' : ''}`}>
+      <View
+        className={`${wellOf(field.fault, focused)} ${icon ? 'pl-4' : ''} ${after ? 'pr-1' : ''}`}
+      >
         {icon && <Icon name={icon} tone="soft" size={20} />}
         <TextInput
           aria-label={field.label}
           aria-invalid={Boolean(field.fault)}
           value={String(field.value ?? '')}
           onChangeText={type}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           placeholderTextColor={colors.soft}
           multiline={Boolean(lines)}
           textAlignVertical={lines ? 'top' : 'center'}

@@ -57,5 +57,5 @@ export function useForm({
     return attempt.current.valid;
   }
 
-  return { ...form, submit };
+  return { ...form, submit, unsaved: form.dirty && !form.isSubmitting };
 }

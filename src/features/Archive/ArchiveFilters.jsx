@@ -95,6 +95,7 @@ export function ArchiveFilters({ filters, onChange }) {
       <Chip
         role="button"
         icon="options-outline"
+        ground="bg-card"
         label={t('common.filter')}
         onPress={() => setOpen(true)}
       />

@@ -25,9 +25,8 @@ const BUTTONS = {
 export const buttonsOf = (letter) =>
   Object.keys(BUTTONS).filter((action) => letter.actions.includes(action));
 
-export function LetterButtons({ letter, run, quiet }) {
+export function LetterButtons({ actions, run, quiet }) {
   const { t } = useTranslation();
-  const actions = buttonsOf(letter);
   return (
     <>
       {actions.length > 0 && <OfflineReason />}

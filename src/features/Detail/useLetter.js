@@ -20,9 +20,12 @@ export function useLetter(id) {
   };
 }
 
-/** Marks a letter read, once, when it really is before the user's eyes. */
+/**
+ * Marks a letter read, once, when it really is before the user's eyes.
+ * Says whether that is in hand, in which case a button for it would only flash by.
+ */
 export function useMarkRead(letter, wanted) {
-  const [changeLetter] = useChangeLetterMutation();
+  const [changeLetter, { isUninitialized, isLoading }] = useChangeLetterMutation();
   const locked = useSelector((state) => state.session.locked);
   const inView = useIsFocused() && !locked;
   const due = useOnline() && wanted && inView && Boolean(letter) && !letter.partial;
@@ -33,6 +36,7 @@ export function useMarkRead(letter, wanted) {
     marked.current = true;
     changeLetter({ id: letter.id, path: '/read' });
   }, [due, letter, changeLetter]);
+  return due && (isUninitialized || isLoading);
 }
 
 /** Blocks screenshots for as long as a confidential letter is shown. */

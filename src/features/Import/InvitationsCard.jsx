@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
@@ -6,6 +7,7 @@ import { Folded } from '../../components/Folded';
 import { Remark } from '../../components/Notice';
 import { RowText } from '../../components/Row';
 import { useDevice } from '../../context/ServicesContext';
+import { useLeaveGuard } from '../../utils/useDiscardQuestion';
 import { dotted } from '../../utils/words';
 import { useWriteInvitation } from '../Admin/InvitationSheet';
 
@@ -18,8 +20,11 @@ export function InvitationsCard({ invitations }) {
   const writeInvitation = useWriteInvitation();
   const withCodes = invitations.filter((invited) => invited.activation_code);
   const unmailed = invitations.filter(({ invitation }) => invitation !== 'mailed').length;
+  const [shared, setShared] = useState(false);
+  useLeaveGuard(withCodes.length > 0 && !shared, 'codes');
 
   function shareCodes() {
+    setShared(true);
     const lines = withCodes.map(({ full_name, username, activation_code }) =>
       dotted(activation_code, username, full_name),
     );

@@ -32,7 +32,7 @@ function OrganizationForm({ organization, onSaved }) {
       onSaved();
     },
   });
-  useLeaveGuard(form);
+  useLeaveGuard(form.unsaved);
 
   return (
     <PageBody

@@ -45,7 +45,7 @@ export function UserScreen({ navigation, route }) {
     blank: { ...BLANK, language: i18n.language },
     onSaved: user ? () => navigation.goBack() : setInvited,
   });
-  useLeaveGuard(form, Boolean(invited));
+  useLeaveGuard(form.unsaved && !invited);
 
   const invite = async ({ id }) => setInvited(await actOnUser({ id, action: 'invite' }).unwrap());
   const agrees = (question) =>

@@ -20,7 +20,7 @@ export function LetterScreen({ route, navigation }) {
   const { id, following = [], justRegistered } = route.params;
   const { letter, query } = useLetter(id);
   const { run, sheet, acted } = useLetterActions(letter);
-  useMarkRead(letter, !justRegistered);
+  const markingRead = useMarkRead(letter, !justRegistered);
   useCaptureGuard(letter);
 
   if (!letter) {
@@ -36,9 +36,10 @@ export function LetterScreen({ route, navigation }) {
   const offersNext = acted && following.length > 0;
   const next = () =>
     navigation.replace('Letter', { id: following[0], following: following.slice(1) });
-  const actions = (offersNext || buttonsOf(letter).length > 0) && (
+  const buttons = buttonsOf(letter).filter((action) => action !== 'read' || !markingRead);
+  const actions = (offersNext || buttons.length > 0) && (
     <>
-      <LetterButtons letter={letter} run={run} quiet={offersNext} />
+      <LetterButtons actions={buttons} run={run} quiet={offersNext} />
       {offersNext && (
         <Button label={t('letter.next')} icon="arrow-forward" className="grow-[8]" onPress={next} />
       )}

@@ -46,12 +46,14 @@ async function accessFaults(page, runOnly) {
 /** With SCREENSHOTS set to a folder, each stop is also pictured at three widths. */
 async function picture(page, name) {
   if (!process.env.SCREENSHOTS) return;
-  for (const size of [...SIZES, page.viewportSize()]) {
+  const own = page.viewportSize();
+  for (const size of [own, ...SIZES]) {
     await page.setViewportSize(size);
     await page.screenshot({
       path: path.join(process.env.SCREENSHOTS, `${name}-${size.width}.png`),
     });
   }
+  await page.setViewportSize(own);
 }
 
 /** Holds what is on screen to WCAG AA, in light and dark, and to the size of a thumb. */
