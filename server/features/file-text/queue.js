@@ -1,7 +1,7 @@
 // Which files are owed a reading stands in `files`, and so in every backup. The queue only hands
 // each of them to one server at a time, and takes it back from a server that has died.
 import PgBoss from 'pg-boss';
-import { SECOND } from '../../durations.js';
+import { later, SECOND } from '../../durations.js';
 import { TURN_LIMIT } from './reader.js';
 import { fileIfOwed, filesOwed, giveUpOn, saveTurn } from './store.js';
 
@@ -23,7 +23,11 @@ async function openQueue({ database, log }) {
 }
 
 // A job's id comes from its file, so queueing a file again adds nothing.
-const jobFor = ({ sha256 }) => ({ name: QUEUE, id: sha256.slice(0, 32), data: { sha256 } });
+const jobFor = ({ sha256, tries = 0 }) => ({
+  name: QUEUE,
+  id: sha256.slice(0, 32),
+  data: { sha256, tries },
+});
 
 /** Reads the text of new attachments in the background, with the `textReader` handed in. */
 export async function readFileTexts(app, { textReader }) {
@@ -33,26 +37,28 @@ export async function readFileTexts(app, { textReader }) {
   app.addHook('onClose', () => boss.stop({ graceful: false }));
   let closing = false;
 
-  async function work(job) {
-    const file = await fileIfOwed(database, job.data.sha256);
-    try {
-      if (file && !closing) {
-        const { sha256, mime, pages_read } = file;
-        const turn = await textReader.read({
-          path: files.pathOf(sha256),
-          mime,
-          pagesRead: pages_read,
-        });
-        await saveTurn(database, file, turn);
-      }
-    } catch (err) {
-      if (!closing) {
-        log.warn({ err }, 'reading_failed');
-        if (job.retryCount + 1 < TRIES) return boss.fail(QUEUE, job.id);
-        await giveUpOn(database, file);
-      }
-    }
-    await boss.deleteJob(QUEUE, job.id);
+  async function readTurn(sha256) {
+    const file = await fileIfOwed(database, sha256);
+    if (!file || closing) return;
+    const { mime, pages_read: pagesRead } = file;
+    await saveTurn(
+      database,
+      file,
+      await textReader.read({ path: files.pathOf(sha256), mime, pagesRead }),
+    );
+  }
+
+  async function work({ id, data: { sha256, tries } }) {
+    const start = Date.now();
+    const err = await readTurn(sha256).catch((error) => error);
+    await boss.deleteJob(QUEUE, id);
+    if (!err || closing) return;
+
+    log.warn({ err }, 'reading_failed');
+    if (tries + 1 === TRIES) return giveUpOn(database, sha256);
+    // A turn also runs out of time when the machine is busy, so the next try lets that pass.
+    const startAfter = later(new Date(), 5 * (Date.now() - start));
+    await boss.insert([{ ...jobFor({ sha256, tries: tries + 1 }), startAfter }]);
   }
 
   app.every(SECOND, async () => {
@@ -60,7 +66,7 @@ export async function readFileTexts(app, { textReader }) {
     if (!owed.length) return;
     await boss.insert(owed.map(jobFor));
     while (!closing) {
-      const [job] = await boss.fetch(QUEUE, { includeMetadata: true });
+      const [job] = await boss.fetch(QUEUE);
       if (!job) return;
       await work(job);
     }

@@ -23,7 +23,7 @@ export function openTextReader({
     });
     const ended = new AbortController();
     child.on('error', () => ended.abort()).on('exit', () => ended.abort());
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     return { child, ended };
   }
 

@@ -44,5 +44,5 @@ export async function saveTurn(database, file, { text, pageCount, pagesRead }) {
   if (pageCount && !file.page_count) await announcePageCount(database, sha256);
 }
 
-export const giveUpOn = (db, { sha256 }) =>
+export const giveUpOn = (db, sha256) =>
   db.all(sql`update files set reading_owed = false where sha256 = ${sha256}`);
