@@ -11,6 +11,10 @@ export const bookDay = sql`coalesce(c.received_date, c.letter_date)`;
 export const bookNumber = sql`case when c.incoming then c.agenda_number else coalesce(l.number_seq, c.agenda_number) end`;
 export const inBooks = sql`c.unit_id = me.unit_id and c.state = 'sent'`;
 
+// Just after an import the planner still takes the unit for a small one, and would pair each of its
+// copies with each of its letters. `offset 0` holds it to one look-up a copy.
+export const copiesWithLetters = sql`copies c cross join lateral (select * from letters where id = c.letter_id offset 0) l`;
+
 const addressed = (column, separator) => sql`(
   select string_agg(${column}, ${separator} order by r.position) from letter_recipients r
   where r.letter_id = l.id and r.kind = 'to')`;
@@ -35,7 +39,7 @@ const entryLines = (user, ids, gapless) => sql`
   select coalesce(string_agg(row_to_json(entry) || e'\\n', '' order by place), '') as lines
   from ${asUser(user)}, unnest(${ids}::uuid[]) with ordinality as asked (id, place), lateral (
     select c.incoming, ${bookNumber} as agenda_number, ${bookDay} as day, content.*
-    from copies c join letters l on l.id = c.letter_id left join lateral (
+    from ${copiesWithLetters} left join lateral (
       select l.number, l.letter_date, l.subject, l.classification, l.priority, ${party} as party, l.recipient_count,
         case when not c.incoming then ${addressed(sql`r.unit_code`, ', ')} end as recipient_codes,
         case when not c.confidential then l.summary end as summary,
@@ -51,7 +55,7 @@ const entryLines = (user, ids, gapless) => sql`
 export async function readBook(database, user, { holds, order, gapless = false }) {
   const [{ ids }] = await database.once(sql`
     select coalesce(string_agg(c.id::text, ',' order by ${order}), '') as ids
-    from ${asUser(user)}, copies c left join letters l on l.id = c.letter_id where ${inBooks} and ${holds}`);
+    from ${asUser(user)}, ${copiesWithLetters} where ${inBooks} and ${holds}`);
   const step = BATCH * (ID_LENGTH + 1);
 
   return (async function* batches() {

@@ -2,7 +2,7 @@
 // imported, count: otherwise an import would confirm a guess about a confidential one.
 import { createHash } from 'node:crypto';
 import { sql } from '../../../database/sql.js';
-import { bookDay, bookNumber, inBooks, party } from '../../books/entries.js';
+import { bookDay, bookNumber, copiesWithLetters, inBooks, party } from '../../books/entries.js';
 import { asUser, visible } from '../../letters/visibility.js';
 
 const boxColumn = sql`case when c.incoming then 'inbox' else 'outbox' end as box`;
@@ -30,16 +30,16 @@ function keysOf(letters) {
 export async function compareLetters({ db, user }, letters) {
   const keys = keysOf(letters);
   const days = [...new Set(letters.map((letter) => letter.letter_date))];
-  const unitsLetters = sql`${asUser(user)}, copies c join letters l on l.id = c.letter_id`;
   const [alike, imported] = await Promise.all([
     db.once(sql`
       select ${boxColumn}, l.number, l.letter_date, l.subject, ${party} as party
-      from ${unitsLetters} where ${inBooks} and c.letter_date = any(${days}::date[]) and ${visible}`),
+      from ${asUser(user)}, ${copiesWithLetters}
+      where ${inBooks} and c.letter_date = any(${days}::date[]) and ${visible}`),
     // The key still finds an imported letter that has since been corrected.
     db.once(sql`
-      select split_part(l.import_key, ' ', 1) as key from ${unitsLetters}
-      where l.unit_id = me.unit_id and l.import_key is not null and split_part(l.import_key, ' ', 1) = any(${keys}::text[])
-        and ${inBooks} and (l.created_by = me.id or ${visible})`),
+      select split_part(l.import_key, ' ', 1) as key from ${asUser(user)}, ${copiesWithLetters}
+      where ${inBooks} and c.agenda_year is null and l.import_key is not null
+        and (l.created_by = me.id or ${visible})`),
   ]);
   const held = new Set([...keysOf(alike), ...imported.map(({ key }) => key)]);
 
@@ -53,7 +53,7 @@ export async function compareLetters({ db, user }, letters) {
 export async function findNumbersOnly(db, user) {
   const hidden = await db.once(sql`
     select ${boxColumn}, ${bookNumber} as number, ${bookDay} as day
-    from ${asUser(user)}, copies c join letters l on l.id = c.letter_id
+    from ${asUser(user)}, ${copiesWithLetters}
     where ${inBooks} and c.confidential and not ${visible}`);
   const lines = new Set(hidden.map(({ box, number, day }) => [box, number, day].join()));
   return ({ box, agenda_number, received_date, letter_date }) =>
