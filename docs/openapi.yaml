@@ -269,6 +269,29 @@ paths:
                     items: { type: string, format: uuid }
                   refused_ids: { type: array, items: { type: string, format: uuid } }
         default: { $ref: '#/components/responses/Refused' }
+  /letters/recheck:
+    post:
+      tags: [Letters]
+      summary: Of the letters that a phone holds, those that it no longer may
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ids]
+              properties:
+                ids: { type: array, items: { type: string, format: uuid }, maxItems: 1000 }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  confidential_ids: { type: array, items: { type: string, format: uuid } }
+                  refused_ids: { type: array, items: { type: string, format: uuid } }
+        default: { $ref: '#/components/responses/Refused' }
   /letters/duplicates:
     get:
       tags: [Letters]
@@ -603,6 +626,18 @@ paths:
         '206':
           description: The range asked for.
           content: { application/pdf: {}, image/jpeg: {}, image/png: {} }
+        default: { $ref: '#/components/responses/Refused' }
+  /attachments/{id}/openings:
+    parameters: [{ $ref: '#/components/parameters/id' }]
+    post:
+      tags: [Attachments]
+      summary: Report that a downloaded file was opened, which is recorded for a confidential letter
+      requestBody:
+        content:
+          application/json:
+            schema: { type: object, properties: { seconds_ago: { type: integer, minimum: 0 } } }
+      responses:
+        '200': { $ref: '#/components/responses/Done' }
         default: { $ref: '#/components/responses/Refused' }
   /letters/{id}/letter.pdf:
     parameters: [{ $ref: '#/components/parameters/id' }]

@@ -53,7 +53,8 @@ test(
     const faults = [];
     let { seed } = fc.readConfigureGlobal();
 
-    for (const [route, prepare] of soundCalls(place)) {
+    // From the end, so that the books are printed while they are still short.
+    for (const [route, prepare] of soundCalls(place).reverse()) {
       let sound = await prepare();
       for (const spoil of waysToSpoil(route, sound, TRIES, seed++)) {
         const { as, ...call } = spoil(sound);

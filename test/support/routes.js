@@ -166,6 +166,7 @@ function letterCalls({ opsClerk, opsHead, logHead, ops, logistics, sdm, category
     'GET /letters/batch': async () => ({
       query: { ids: [(await draft()).id, (await secret()).id, randomUUID()].join() },
     }),
+    'POST /letters/recheck': async () => ({ body: { ids: [(await secret()).id, randomUUID()] } }),
     'GET /letters/duplicates': after(registered, { sender_external: text, number: text }),
     'GET /letters/:id': on(answered),
     'GET /letters/:id/openings': on(secret),
@@ -200,6 +201,10 @@ function letterCalls({ opsClerk, opsHead, logHead, ops, logistics, sdm, category
     'DELETE /letters/:id/attachments/:attachmentId': () =>
       scanned().then(({ id, letter_id }) => ({ id: letter_id, attachmentId: id })),
     'GET /attachments/:id': scanned,
+    'POST /attachments/:id/openings': async () => ({
+      id: (await scanned()).id,
+      body: { seconds_ago: 60 },
+    }),
     'GET /letters/:id/letter.pdf': on(disposed),
     'GET /letters/:id/disposition-sheet.pdf': on(disposed),
     'GET /agenda.pdf': after(registered, period),
