@@ -132,7 +132,15 @@ async function moveOrganization(day, move) {
   expect(await day.apps.heard()).toHaveLength(0);
 }
 
-export function play(day, move = day.dice.pick(BY_WEIGHT)) {
+/** Mostly a move that someone can make now. */
+function nextMove(day) {
+  const offered = new Set(day.sightings.flatMap(({ letter }) => letter.actions));
+  const isPossible = (move) =>
+    offered.has(move) || MAKING.includes(move) || move in ORGANIZATION_MOVES;
+  return day.dice.pick(mostly(day, BY_WEIGHT.filter(isPossible), BY_WEIGHT));
+}
+
+export function play(day, move = nextMove(day)) {
   day.clock.advance(SECOND);
   return (move in LETTER_MOVES ? moveLetter : moveOrganization)(day, move);
 }

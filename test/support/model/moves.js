@@ -165,9 +165,8 @@ function nameActingHead(day, head = aHead(day)) {
 
 async function endActingHead(day) {
   const head = aHead(day);
-  await settled(nameActingHead(day, head));
-  const { items = [] } = await settled(head.get('/unit/acting-heads'));
-  return mostly(day, head, aHead(day)).delete(`/unit/acting-heads/${anyOf(day, items).id}`);
+  const { id = randomUUID() } = await settled(nameActingHead(day, head));
+  return mostly(day, head, aHead(day)).delete(`/unit/acting-heads/${id}`);
 }
 
 export const ORGANIZATION_MOVES = {
