@@ -26,7 +26,7 @@ test('the oldest letters make room, before any list, and never unsent work', asy
 test('the oldest files make room, and a full phone keeps no part of a new one', async () => {
   const { disk, vault } = await newVault();
   const section = vault.section('downloads');
-  const downloads = await openDownloads({ section, onChange() {}, room: 25 });
+  const downloads = await openDownloads({ section, onChange() {}, onKept() {}, room: 25 });
   const keep = (id, size_bytes) =>
     downloads.keep({ id, size_bytes }, { id: 'letter' }, new Uint8Array(size_bytes));
   for (const id of 'abc') await keep(id, 10);

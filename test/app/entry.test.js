@@ -2,6 +2,12 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import * as steps from '../../src/services/Unsent/entry.js';
+import {
+  asAccepted,
+  asRefused,
+  asSending,
+  withFileTurnedAway,
+} from '../../src/services/Unsent/sending.js';
 import { always } from '../support/properties.js';
 
 const { contentOf, isDue, isSpent, isWaiting, uploadsOf } = steps;
@@ -21,8 +27,8 @@ const anyStart = fc
   .map((given) => startOf(...given));
 
 const save = (entry) => steps.asSaved(entry, { unitId: 'unit', at: 1 });
-const send = (entry, { id }) => (isDue(entry) ? steps.asSending(entry, id) : entry);
-const accept = (entry) => (entry.sending ? steps.asAccepted(entry, { version: 99 }) : entry);
+const send = (entry, { id }) => (isDue(entry) ? asSending(entry, id) : entry);
+const accept = (entry) => (entry.sending ? asAccepted(entry, { version: 99 }) : entry);
 
 const BY_USER = {
   type: (entry, { typed }) =>
@@ -40,10 +46,10 @@ const BY_COURIER = {
   accept,
   deliver: (entry, move) => accept(send(entry, move)),
   refuse: (entry, move) =>
-    isDue(entry) ? steps.asRefused(send(entry, move), { code: move.code }, randomUUID) : entry,
+    isDue(entry) ? asRefused(send(entry, move), { code: move.code }, randomUUID) : entry,
   turnAway(entry) {
     const [file] = uploadsOf(entry);
-    return file ? steps.withFileTurnedAway(entry, file.id, randomUUID) : entry;
+    return file ? withFileTurnedAway(entry, file.id, randomUUID) : entry;
   },
 };
 const MOVES = { ...BY_USER, ...BY_COURIER };

@@ -147,7 +147,7 @@ describe('a letter that the server now refuses', () => {
   ])('leaves no row, content, file or link, %s', async (_when, before) => {
     const { head, letter, phone } = await savedLetter('clerk');
     const reply = await head.draftLetter({ reply_to_id: letter.id });
-    await phone.account.letters.refresh([letter.id, reply.id]);
+    await phone.account.letters.refresh([reply.id]);
     await before(phone);
     await head.edit(letter, { classification: 'confidential' });
     await phone.goOnline();
@@ -155,6 +155,25 @@ describe('a letter that the server now refuses', () => {
     expect(phone.disk.files.size).toBe(0);
     expect(await phone.account.letters.readLetter(reply.id)).toMatchObject({ thread: [] });
   });
+});
+
+test('a scan withdrawn during its download, or while the phone was offline, does not stay', async () => {
+  const { head, letter, scan, phone } = await savedLetter('head', {
+    classification: 'confidential',
+  });
+  const { downloads } = phone.account;
+  const withdraw = ({ letter_id, id }) => head.delete(`/letters/${letter_id}/attachments/${id}`);
+  const other = await head.registerLetter();
+  const slow = await head.attach(other, somePdf());
+  await withdraw(slow);
+  await phone.goOffline();
+  await withdraw(scan);
+  await phone.goOnline();
+  await phone.account.letters.refresh([other.id]);
+
+  await downloads.keep(slow, other, somePdf().bytes);
+  await downloads.read(scan, letter);
+  await eventually(() => expect(phone.sections()).toEqual(['saved', 'session']));
 });
 
 test('a withdrawn scan leaves the phone, also a full one', async () => {

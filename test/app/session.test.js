@@ -89,11 +89,12 @@ describe('the end of a session', () => {
   test('is completed by the next start, at whichever step the app is killed', async () => {
     const { clerk, letter, phone } = await phoneInUse();
     const scan = await clerk.attach(letter, somePdf());
-    for (let steps = 2, done; !done; steps++) {
+    for (let steps = 0, done; !done; steps++) {
       await phone.signIn(clerk);
       await phone.keepFile(letter, scan);
       await phone.goOffline();
-      phone.killAfter(steps);
+      const { remove } = phone.device.keystore;
+      phone.device.keystore.remove = (name) => remove(name).then(() => phone.killAfter(steps));
       done = await Promise.race([phone.services.signOut().then(() => true), phone.died]);
       await phone.start();
       expect([phone.state.session.user, phone.sections()]).toEqual([null, []]);

@@ -102,7 +102,12 @@ test.each([
     await phone.compose().finish({ subject: 'Apel' }, [somePdf()]);
     expect((await callsWithin(phone, 55 * MINUTE))[call]).toBeLessThanOrEqual(most);
     mend();
-    expect((await callsWithin(phone, HOUR))[call]).toBeGreaterThan(0);
+    // Time stops at the next try, whose hashing takes real time.
+    const mendedAt = Date.now();
+    while (!phone.calls.some((made) => pattern.test(made))) {
+      expect(Date.now() - mendedAt).toBeLessThan(HOUR);
+      await vi.advanceTimersToNextTimerAsync();
+    }
     await phone.synced();
   },
 );

@@ -20,6 +20,7 @@ export async function openDownloads({
   device,
   openings,
   onChange,
+  onKept,
   room = SAVED_FILE_BYTES,
 }) {
   const turn = inTurn();
@@ -50,8 +51,11 @@ export async function openDownloads({
     async read(attachment, letter, transfer) {
       const download = find(attachment.id);
       const own = download && (await quietly(section.readFile(attachment.id)));
-      if (own && [letter, download.letter].some(isConfidential))
-        await openings.report(attachment.id);
+      if (own) {
+        const noted = openings.report(attachment.id);
+        // On a full phone an ordinary file still opens.
+        await ([letter, download.letter].some(isConfidential) ? noted : quietly(noted));
+      }
       const isWhole = async (bytes) => (await device.cipher.digest(bytes)) === attachment.sha256;
       return own || client.download({ url: `/attachments/${attachment.id}`, isWhole, ...transfer });
     },
@@ -63,6 +67,7 @@ export async function openDownloads({
         const next = [...kept, { attachment, letter: headline(letter) }];
         while (sizeOfDownloads(next) > room) next.shift();
         await settle(next);
+        onKept(letter.id);
       }).catch(async (failure) => {
         await drop((download) => download.attachment.id === attachment.id);
         throw failure;

@@ -4,9 +4,10 @@ import { isRefusal } from '../Http/failure';
 
 /**
  * The server records who opens a confidential file, but cannot see one that opens from the phone.
- * So each such opening is noted here first, and reported when the server can be reached.
+ * So each opening is noted here first, and reported when the server can be reached. That goes for
+ * every file, since only the server knows whether it has become confidential, or been withdrawn.
  */
-export function reportOpenings({ section, client, device }) {
+export function reportOpenings({ section, client, device, onRefused }) {
   const turn = inTurn();
 
   async function sendAll() {
@@ -18,7 +19,10 @@ export function reportOpenings({ section, client, device }) {
           url: `/attachments/${attachmentId}/openings`,
           data: { seconds_ago: Math.max(0, Math.round((Date.now() - at) / 1000)) },
         })
-        .catch((failure) => isRefusal(failure) || Promise.reject(failure));
+        .catch((failure) => {
+          if (!isRefusal(failure)) throw failure;
+          return failure.code === 'no_access' && onRefused(attachmentId);
+        });
       await section.remove(name);
     }
   }

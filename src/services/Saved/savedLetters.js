@@ -26,8 +26,8 @@ export function openSavedLetters({ shelf, downloads, client }) {
     [...(await shelf.index()).keys()].filter((name) => name.startsWith(kind));
   const allRows = async () =>
     (await Promise.all((await named(LIST)).map(shelf.read))).flatMap((rows) => rows ?? []);
-  const scrubLists = async (without) =>
-    Promise.all((await named(LIST)).map((name) => shelf.scrub(name, without)));
+  const scrub = async (kind, without) =>
+    Promise.all((await named(kind)).map((name) => shelf.scrub(name, without)));
   const allowed = (rows) => rows.filter(({ id }) => !refused.has(id));
 
   async function keepLetter(letter) {
@@ -45,16 +45,14 @@ export function openSavedLetters({ shelf, downloads, client }) {
   async function forget(ids) {
     if (!ids.length) return;
     ids.forEach(refused.add);
-    const held = await Promise.all(ids.map((id) => shelf.read(LETTER + id)));
-    const unlink = (letter) => ({ ...letter, thread: allowed(letter.thread) });
+    const isOther = ({ id }) => !ids.includes(id);
     await Promise.all([
-      ...held
-        .flatMap((letter) => letter?.thread ?? [])
-        .map(({ id }) => shelf.scrub(LETTER + id, unlink)),
       ...ids.map((id) => shelf.drop(LETTER + id)),
-      scrubLists(allowed),
+      scrub(LIST, (rows) => rows.filter(isOther)),
       downloads.drop(({ letter }) => ids.includes(letter.id)),
     ]);
+    // This opens every saved letter, so nothing waits for it.
+    quietly(scrub(LETTER, (letter) => ({ ...letter, thread: letter.thread.filter(isOther) })));
   }
 
   /** Asks the server about letters, so many at a time, and keeps or drops them as it says. */
@@ -64,7 +62,7 @@ export function openSavedLetters({ shelf, downloads, client }) {
       const { items = [], confidential_ids, refused_ids } = await client.call(asked);
       const confidential = confidential_ids.map((id) => ({ id, classification: 'confidential' }));
       await Promise.all([...[...items, ...confidential].map(keepLetter), forget(refused_ids)]);
-      if (confidential.length) await scrubLists((rows) => asConfidential(rows, confidential_ids));
+      if (confidential.length) await scrub(LIST, (rows) => asConfidential(rows, confidential_ids));
     }
   }
   const fetchLetters = (all) =>

@@ -39,13 +39,20 @@ export async function openAccount({ device, backend, store, identity, password, 
   const isOnline = () => reach.isOnline();
 
   const shelf = openShelf(vault.section('saved'));
-  const openings = reportOpenings({ section: vault.section('openings'), client, device });
+  const openings = reportOpenings({
+    section: vault.section('openings'),
+    client,
+    device,
+    onRefused: (id) => downloads.drop(({ attachment }) => attachment.id === id),
+  });
   const downloads = await openDownloads({
     section: vault.section('downloads'),
     client,
     device,
     openings,
     onChange: (kept) => dispatch(downloadsChanged(kept)),
+    // The letter may have changed during a long download.
+    onKept: (letterId) => letters.refresh([letterId]).catch(contact.fellBehind),
   });
   const letters = openSavedLetters({ shelf, downloads, client });
   const isOutOfTouch = () => Date.now() - identity.reachedAt() > SAVED_DAYS * DAY;

@@ -3,7 +3,8 @@ import { MINUTE, SECOND } from '../../constants/phone';
 import { backoff } from '../../utils/backoff';
 import { inTurn } from '../../utils/inTurn';
 import { asFailure, isRefusal } from '../Http/failure';
-import { asAccepted, asRefused, asSending, hasMovedOn, isDue, isWaiting } from './entry';
+import { isDue, isWaiting } from './entry';
+import { asAccepted, asRefused, asSending, hasMovedOn } from './sending';
 import { startUploads } from './uploads';
 
 // A pile gets its agenda numbers in order, so a letter that fails holds up those behind it. One that

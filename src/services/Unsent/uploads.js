@@ -4,7 +4,8 @@ import { backoff } from '../../utils/backoff';
 import { inTurn } from '../../utils/inTurn';
 import { quietly } from '../../utils/quietly';
 import { asFailure, isRefusal } from '../Http/failure';
-import { hasMovedOn, uploadsOf, withFailedUpload, withFileTurnedAway, withoutFiles } from './entry';
+import { uploadsOf, withoutFiles } from './entry';
+import { hasMovedOn, withFailedUpload, withFileTurnedAway } from './sending';
 
 /** `on` is `{ uploaded(letterId, attachment), progress(id, fraction), requeued() }`. */
 export function startUploads({ tray, client, device, isOnline, on }) {
