@@ -9,6 +9,7 @@ import { IconButton } from './Button';
 import { Spinner } from './Icon';
 import { OfflineReason } from './PageBody';
 
+const WHOLE_TITLE = { maxWidth: 220 };
 const ROUNDED = { borderRadius: 20 };
 
 /** A header's menu. `items` are `{ label, icon, onPress, needsServer }`; falsy ones are left out. */
@@ -54,6 +55,7 @@ export function MoreMenu({ label, icon = 'ellipsis-vertical', items }) {
             key={item.label}
             title={item.label}
             leadingIcon={item.icon}
+            contentStyle={WHOLE_TITLE}
             disabled={item.needsServer && !online}
             onPress={() => choose(item)}
           />

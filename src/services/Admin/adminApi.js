@@ -1,3 +1,4 @@
+import { MINUTE } from '../../constants/phone';
 import { api, pagedList, wholeList } from '../api';
 
 const reads = (url) => ({
@@ -59,7 +60,7 @@ export const {
       query:
         ({ kind, file, params }) =>
         ({ client }) =>
-          client.upload({ url: `/imports/${kind}`, params, file }),
+          client.upload({ url: `/imports/${kind}`, params, file, workTime: 15 * MINUTE }),
       invalidatesTags: (answer) => (answer?.added ? ['Admin', 'Directory', 'Lists'] : []),
     }),
   }),

@@ -114,8 +114,11 @@ export function createClient({ address, adapter = 'xhr', device, credentials, wa
       cutCalls();
     },
 
-    /** Posts `fields` and then `file`, `{ bytes, name, mime }`. `onProgress` hears a fraction. */
-    async upload({ url, params, fields, file, onProgress, ...options }) {
+    /**
+     * Posts `fields` and then `file`, `{ bytes, name, mime }`. `onProgress` hears a fraction.
+     * `workTime` is how much longer the server may take once it has the file.
+     */
+    async upload({ url, params, fields, file, onProgress, workTime = 0, ...options }) {
       if (file.bytes.length >= LARGE_FILE) await call({ url: '/me' });
       const copy = lendCopy(device, file);
       const transfer = ({ headers, signal, extend }) => {
@@ -124,7 +127,7 @@ export function createClient({ address, adapter = 'xhr', device, credentials, wa
           form.append(name, value);
         form.append('file', copy.part);
         const onUploadProgress = ({ progress = 0 }) => {
-          extend(progress === 1 ? timeToDrain(file.bytes.length) : PATIENCE);
+          extend(progress === 1 ? timeToDrain(file.bytes.length) + workTime : PATIENCE);
           onProgress?.(progress);
         };
         return http.postForm(url, form, { params, headers, signal, onUploadProgress });
