@@ -31,3 +31,5 @@ process.on('message', async (file) =>
   process.send(await readTurn(file).catch(() => DAMAGED_OR_LOCKED)),
 );
 process.on('disconnect', () => process.exit());
+// A server that was killed while this process loaded its libraries has already disconnected.
+if (!process.connected) process.exit();
