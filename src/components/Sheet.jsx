@@ -1,4 +1,3 @@
-import { MotiView } from 'moti';
 import { createContext, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDiscardQuestion } from '../utils/useDiscardQuestion';
 import { IconButton } from './Button';
+import { MovingView } from './MovingView';
 import { Overlay } from './OverlayHost';
 import { COLUMN } from './Page';
 import { Words } from './Words';
@@ -39,7 +39,7 @@ function Sheet({ title, onClose, children }) {
         style={{ justifyContent: 'flex-end', marginTop: top + 16, marginBottom: keyboard }}
         contentContainerStyle={FRAME}
       >
-        <MotiView
+        <MovingView
           style={SHRINKS}
           from={{ translateY: 60 }}
           animate={{ translateY: 0 }}
@@ -61,7 +61,7 @@ function Sheet({ title, onClose, children }) {
             </View>
             <TypedContext value={typed}>{children}</TypedContext>
           </View>
-        </MotiView>
+        </MovingView>
       </Modal>
     </Overlay>
   );

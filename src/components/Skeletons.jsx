@@ -1,28 +1,28 @@
-import { Skeleton } from 'moti/skeleton';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePalette } from '../context/PaletteContext';
 import { Card } from './Card';
+import { MovingView } from './MovingView';
 import { FailureNotice } from './Notice';
 
 const WIDTHS = ['45%', '92%', '60%'];
+const PULSE = {
+  style: { gap: 12 },
+  from: { opacity: 1 },
+  animate: { opacity: 0.45 },
+  transition: { type: 'timing', duration: 800, loop: true },
+};
 
 export function Skeletons({ cards = 3 }) {
   const { t } = useTranslation();
-  const { colors } = usePalette();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-2.5">
       {Array.from({ length: cards }, (_, card) => (
         <Card key={card}>
-          {WIDTHS.map((width) => (
-            <Skeleton
-              key={width}
-              width={width}
-              height={14}
-              radius="round"
-              colors={[colors.well, colors.page, colors.well]}
-            />
-          ))}
+          <MovingView {...PULSE}>
+            {WIDTHS.map((width) => (
+              <View key={width} className="h-3.5 rounded-full bg-well" style={{ width }} />
+            ))}
+          </MovingView>
         </Card>
       ))}
     </View>
