@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { updateRow } from '../../server/database/sql.js';
 import { MINUTE } from '../../server/durations.js';
 import { signalAccounts } from '../../server/features/live/signals.js';
 import { cutConnections } from '../support/database.js';
@@ -100,4 +101,12 @@ test('after a lost database connection a server says that there was a gap, and s
 
   const letter = await opsClerk.registerLetter();
   await soon(() => socket.heard).toEqual([['gap'], about(letter)]);
+});
+
+test("a confidential letter's author who has moved to its recipient does not hear it arrive", async () => {
+  const { whoHears, database, opsClerk, opsHead, logistics } = await listeningOffice();
+  const letter = await opsClerk.submitLetter({ to: [logistics], classification: 'confidential' });
+  await whoHears(letter);
+  await database.all(updateRow('users', opsClerk.id, { unit_id: logistics.id }));
+  expect(await whoHears(opsHead.approve(letter))).toEqual(['opsHead', 'logHead']);
 });

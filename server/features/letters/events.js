@@ -29,7 +29,7 @@ export function recordEvents({ db, user, now, letter }, happened) {
       from json_to_recordset(${JSON.stringify(events.filter(({ kind }) => kind))})
         as e (unit_id uuid, shared_with uuid, kind text, note text, changes jsonb)`),
     announce(
-      { db, letter },
+      { db, user, letter },
       units,
       events.flatMap((event) => event.concerns ?? []),
     ),
@@ -37,10 +37,11 @@ export function recordEvents({ db, user, now, letter }, happened) {
 }
 
 /** `letter` is the letter as it was before the change. */
-export const announce = ({ db, letter }, units, concerned = []) =>
+export const announce = ({ db, user, letter }, units, concerned = []) =>
   signalLetter(db, {
     id: letter.id,
     units,
     wasOpen: !isConfidential(letter),
     users: letter.number ? concerned : [letter.created_by],
+    usersUnit: user.unit_id,
   });

@@ -12,9 +12,10 @@ const send = (db, signals) =>
 
 /**
  * Tells those in `units` who can see a letter that it has changed. People who have just lost sight
- * of it must hear too: `wasOpen` says that all members could see it, `users` names others who could.
+ * of it must hear too: `wasOpen` says that all members could see it, `users` names others who could
+ * if they are still in `usersUnit`.
  */
-export function signalLetter(db, { id, units, wasOpen, users }) {
+export function signalLetter(db, { id, units, wasOpen, users, usersUnit = null }) {
   const signals = [];
   for (let start = 0; start < units.length; start += UNITS_A_SIGNAL) {
     signals.push({
@@ -23,6 +24,7 @@ export function signalLetter(db, { id, units, wasOpen, users }) {
       units: units.slice(start, start + UNITS_A_SIGNAL),
       wasOpen,
       users,
+      usersUnit,
     });
   }
   return send(db, signals);

@@ -5,9 +5,10 @@ import { ownCopy } from '../letters/visibility.js';
 import { listen } from './listener.js';
 
 const AUDIENCES = {
-  letter: ({ id, units, wasOpen, users }) => sql`
+  letter: ({ id, units, wasOpen, users, usersUnit }) => sql`
     me.unit_id = any(${units}) and me.role <> 'admin'
-    and (${wasOpen} or me.role = 'head' or me.id = any(${users}) or exists (${ownCopy(id)}))`,
+    and (${wasOpen} or me.role = 'head' or (me.id = any(${users}) and me.unit_id = ${usersUnit})
+      or exists (${ownCopy(id)}))`,
   account: ({ users, units }) =>
     sql`(me.id = any(${users}) or (me.role = 'head' and me.unit_id = any(${units})))`,
 };
