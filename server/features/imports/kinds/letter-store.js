@@ -54,5 +54,5 @@ export async function storeOldLetters(change, records) {
   }
   // One signal is enough to have open lists fetched again.
   const letter = letters.find((each) => !isConfidential(each)) ?? letters[0];
-  await announce({ db: change.db, letter }, [change.user.unit_id]);
+  await announce({ ...change, letter }, [change.user.unit_id]);
 }
