@@ -108,6 +108,7 @@ language plpgsql stable parallel safe as $$
 declare
   asked record;
   size int;
+  step int;
   runs tsquery;
   keys tsquery;
   share_left float := 1;
@@ -122,9 +123,14 @@ begin
     exit when share_left < asked.share / 100;
     share_left := share_left * asked.share;
     size := case when length(asked.piece) = 4 then 3 else least(length(asked.piece), 5) end;
+    -- Up to four runs that overlap, or as many as it takes to cover the piece.
+    step := least(greatest((length(asked.piece) - size + 2) / 3, 1), size);
     runs := all_of(array_to_tsvector(array(
-      select right(left(asked.piece, ends), size) from generate_series(size, length(asked.piece) + size - 1, size) ends)));
-    runs := coalesce(runs || asked.wording, runs);
+      select right(left(asked.piece, ends), size) from generate_series(size, length(asked.piece) + step - 1, step) ends)));
+    -- The lone characters of a letter number stand in every letter, and narrow nothing.
+    runs := coalesce(
+      runs || (parse_search(regexp_replace(asked.piece, '(?<![^/.-])[a-z0-9](?![^/.-])', '', 'g'))).words[1],
+      runs || asked.wording, runs);
     keys := coalesce(keys && runs, runs);
   end loop;
   return keys;

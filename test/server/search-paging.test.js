@@ -10,14 +10,14 @@ import { csv } from '../support/spreadsheets.js';
 
 const ids = (letters) => letters.map(({ id }) => id);
 
-/** 900 old letters over five years, in no order of date: far more than a search tries one by one. */
+/** 900 old letters over sixteen years, in no order of date: far more than a search tries one by one. */
 function oldBook() {
   const every = (row, steps) =>
     Object.keys(steps)
       .filter((word) => row % steps[word] === 0)
       .join(' ');
   return Array.from({ length: 900 }, (_, row) => {
-    const day = addDays('2019-01-01', ((row * 7) % 150) * 12);
+    const day = addDays(row % 25 ? '2019-01-01' : '2008-01-01', ((row * 7) % 150) * 12);
     return {
       agenda: row + 1,
       day,

@@ -62,7 +62,7 @@ function readPlace(cursor) {
 
 /**
  * The archive's exchange with one unit, without a walk through all the rest: what came from there,
- * and what went there, which is found by way of that unit's copies.
+ * and what went there, which is found by way of that unit's copies. A category narrows more.
  */
 const newestWithParty = (query, start, { listed, order }, limit) => sql`
   select * from (
@@ -86,12 +86,12 @@ export function boxPage(query, today, { pick = firstCopies, columns = empty } = 
   const listed = allOf(holds, narrowedBy(query, today), after);
   const order = sql`order by ${day} desc, c.position desc`;
   const newest = (limit) =>
-    query.box === 'archive' && query.unit_id
+    query.box === 'archive' && query.unit_id && !query.category_id
       ? newestWithParty(query, start, { listed, order }, limit)
       : sql`select * from copies c where ${listed} ${order} ${limit}`;
 
   return jsonPage(sql`
     select ${rowColumns}, ${day} || '.' || c.position as cursor ${columns}
-    from (${pick({ newest, listed, day })}) c join letters l on l.id = c.letter_id
+    from (${pick({ newest, holds, listed, day })}) c join letters l on l.id = c.letter_id
     ${order}`);
 }

@@ -7,22 +7,32 @@ import { reason } from './reason.js';
 
 const TRIED_FIRST = raw('100');
 
-// Going back from a day: to the start of the month before, then of the year before, then of time.
-// They answer to the three shelves of shelves_of().
-const stretchesBefore = (day) => sql`
-  select stretch.*
-  from (select date_trunc('month', ${day} - interval '1 month')::date as month,
-          date_trunc('year', ${day} - interval '1 year')::date as year) starts,
-    lateral (values (1, month, ${day}), (2, year, month - 1), (3, '0001-01-01', year - 1)) stretch (shelf, first, last)`;
+// Going back from a day, by the three shelves of shelves_of(): two months, then two years at a time
+// for twelve years, then all the rest. None lies wholly before the `oldest` day.
+const stretchesBefore = (day, oldest) => sql`
+  select * from (
+    select shelf, first::date, lag(first::date - 1, 1, ${day}) over () as last
+    from (select 1 as shelf, date_trunc('month', ${day} - interval '1 month') as first
+          union all select 2, date_trunc('year', ${day}::timestamp) - generate_series(1, 11, 2) * interval '1 year'
+          union all select 3, '0001-01-01') starts) stretch
+  where last >= (${oldest})`;
 
-/** The letters of a stretch that the index cannot rule out, a day to a row, newest first. */
+const oldestDay = (holds, day) =>
+  sql`select ${day} from copies c where c.unit_id = me.unit_id and ${holds} order by 1 limit 1`;
+
+const indexKeys = sql`(shelves || runs_of(heading || ' ' || agenda_numbers) || words)`;
+
+/**
+ * The letters of a stretch that the index cannot rule out, a day to a row, newest first. With the
+ * shelves as a condition of their own, the scan skips to their first letter and ends at their last.
+ */
 const indexedDays = sql`
   select day, array_agg(letter_id) as ids
   from (select letter_id, unnest(days) as day from letter_texts
-        where (shelves || runs_of(heading || ' ' || agenda_numbers) || words) @@ (
-          (select search_keys(pieces, words) from asked) && (
+        where ${indexKeys} @@ (
             select string_agg(distinct (shelves_of(me.unit_id, edge))[stretch.shelf], '|')::tsquery
-            from (values (stretch.first), (stretch.last)) edges (edge)))) indexed
+            from (values (stretch.first), (stretch.last)) edges (edge))
+          and ${indexKeys} @@ (select search_keys(pieces, words) from asked)) indexed
   where day between stretch.first and stretch.last group by day order by day desc`;
 
 /**
@@ -31,14 +41,15 @@ const indexedDays = sql`
  * looked up no further back than the page needs. PostgreSQL runs these steps in the order written;
  * `offset 0` keeps it from rearranging them, and one plan serves every word.
  */
-const matchingCopies = ({ newest, listed, day }) => sql`
+const matchingCopies = ({ newest, holds, listed, day }) => sql`
   with newest as (${newest(sql`limit ${TRIED_FIRST}`)})
   select * from (
     select * from newest
     union all
     select c.*
     from (select ${day} as day, c.position from newest c offset ${TRIED_FIRST} - 1) tried,
-      lateral (${stretchesBefore(sql`tried.day`)}) stretch, lateral (${indexedDays}) found, lateral (
+      lateral (${stretchesBefore(sql`tried.day`, oldestDay(holds, day))}) stretch,
+      lateral (${indexedDays}) found, lateral (
         select c.* from (select unnest(found.ids) as id) letter,
           lateral (select * from copies where letter_id = letter.id and unit_id = me.unit_id offset 0) c
         where ${day} = found.day and (${day}, c.position) < (tried.day, tried.position) and ${listed}
