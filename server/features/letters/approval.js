@@ -32,7 +32,7 @@ export const returnLetter = changeLetter('return', returnSchema, async (change) 
 /** An acting head signs as "Plh." of the absent head's post. */
 const postActedFor = (user, today) => sql`(
   select head.post from acting_heads a join users head on head.id = a.head_id
-  where a.user_id = ${user.id} and ${inForceOn(today)} limit 1)`;
+  where a.user_id = ${user.id} and ${inForceOn(today)} order by a.from_date desc, a.id limit 1)`;
 
 // A unit that takes over another's code in mid-year would repeat that unit's numbers.
 function explainTakenNumber(error) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, Wrap } from '../Chip';
-import { Field, useField } from './Field';
+import { control, Field, useField } from './Field';
 
 /** One of a few `options`, all in view. Their texts are under the key `texts`. */
 export function Choice({ options, texts, value, setValue, ...field }) {
@@ -22,6 +22,6 @@ export function Choice({ options, texts, value, setValue, ...field }) {
   );
 }
 
-export function ChoiceField({ form, name, label, ...choice }) {
+export const ChoiceField = control(function ChoiceField({ form, name, label, ...choice }) {
   return <Choice texts={name} {...choice} {...useField({ form, name, label })} />;
-}
+});

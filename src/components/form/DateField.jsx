@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePalette } from '../../context/PaletteContext';
 import { useDevice } from '../../context/ServicesContext';
 import { useDates } from '../../utils/useDates';
-import { useField } from './Field';
+import { control, useField } from './Field';
 import { PickerField } from './PickerField';
 
 /** The phone's calendar, open while it is mounted. */
@@ -24,7 +24,7 @@ export function Calendar({ field, min, max, onClose }) {
   );
 }
 
-export function DateField({ min, max, optional, ...props }) {
+export const DateField = control(function DateField({ min, max, optional, ...props }) {
   const { t } = useTranslation();
   const field = useField(props);
   const dates = useDates();
@@ -41,4 +41,4 @@ export function DateField({ min, max, optional, ...props }) {
       {open && <Calendar field={field} min={min} max={max} onClose={() => setOpen(false)} />}
     </PickerField>
   );
-}
+});

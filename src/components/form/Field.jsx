@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../utils/useAnnouncement';
+import { shallowEqual } from 'react-redux';
 import { useFeedback } from '../../utils/useFeedback';
 import { Icon } from '../Icon';
 import { Words } from '../Words';
@@ -15,6 +17,16 @@ export function useField({ form, name, label }) {
     setValue: (value) => form.setFieldValue(name, value),
   };
 }
+
+const partOf = ({ form, ...props }) => ({
+  ...props,
+  value: form.values[props.name],
+  fault: form.errors[props.name],
+});
+
+/** Spares a control from being drawn again at each keystroke in another field. */
+export const control = (Control) =>
+  memo(Control, (before, after) => shallowEqual(partOf(before), partOf(after)));
 
 /** A control with its label above, and its fault or hint below. */
 export function Field({ label, fault, hint, optional, children }) {

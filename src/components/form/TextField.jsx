@@ -5,13 +5,23 @@ import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
-import { Field, useField, wellOf } from './Field';
+import { control, Field, useField, wellOf } from './Field';
 
 /** For codes, numbers and names that the keyboard must not improve. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 /** With `lines` it takes paragraphs. Other props go to the TextInput. */
-export function TextField({ form, name, label, hint, optional, icon, lines, after, ...input }) {
+export const TextField = control(function TextField({
+  form,
+  name,
+  label,
+  hint,
+  optional,
+  icon,
+  lines,
+  after,
+  ...input
+}) {
   const field = useField({ form, name, label });
   const { colors } = usePalette();
   const services = useServices();
@@ -47,7 +57,7 @@ export function TextField({ form, name, label, hint, optional, icon, lines, afte
       </View>
     </Field>
   );
-}
+});
 
 export function PasswordField({ isNew, ...props }) {
   const { t } = useTranslation();

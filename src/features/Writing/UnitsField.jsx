@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { useField } from '../../components/form/Field';
+import { control, useField } from '../../components/form/Field';
 import { PickerField } from '../../components/form/PickerField';
 import { PickRow } from '../../components/Row';
 import { SearchBox } from '../../components/SearchBox';
@@ -74,7 +74,7 @@ const UnitsSheet = sheetOf(
 );
 
 /** A field whose value is a list of units. */
-export function UnitsField({ form, name, hint }) {
+export const UnitsField = control(function UnitsField({ form, name, hint }) {
   const { t } = useTranslation();
   const field = useField({ form, name });
   const { units } = useOtherUnits();
@@ -99,4 +99,4 @@ export function UnitsField({ form, name, hint }) {
       )}
     </PickerField>
   );
-}
+});
