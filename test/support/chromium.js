@@ -10,11 +10,13 @@ const UNWANTED = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'WebUIReloadButton',
-  'DialMediaRouteProvider',
+  'AimEnabled',
+  'NetworkTimeServiceQuerying',
+  'PreconnectToSearch',
+  'PaintHolding',
   'HttpsUpgrades',
   'MediaRouter',
   'OptimizationHints',
-  'Translate',
 ];
 const ARGS = [
   '--disable-gpu',
