@@ -2,6 +2,8 @@ const SUPPORT = '<rootDir>/test/native/support';
 const SCRIPTS = '\\.[jt]sx?$';
 // These ship source that only Babel makes fit for Node.
 const UNBUILT = 'react-native|@react-native|@?expo|@react-navigation|moti|immer|react-redux';
+// These parts of them are built already, and large.
+const BUILT = 'react-native-paper/lib/commonjs|react-native/Libraries/Renderer/implementations';
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
@@ -19,7 +21,7 @@ const project = (platform) => ({
     [SCRIPTS]: [`${SUPPORT}/transform-scripts.cjs`, { platform }],
     '\\.css$': [`${SUPPORT}/transform-styles.cjs`, { platform }],
   },
-  transformIgnorePatterns: [`/node_modules/(?!${UNBUILT})`],
+  transformIgnorePatterns: [`/node_modules/(?!${UNBUILT})`, `/node_modules/(${BUILT})/`],
 });
 
 module.exports = {
