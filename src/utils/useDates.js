@@ -16,7 +16,7 @@ export function useDates() {
 
   return useMemo(() => {
     const today = () => dayAt(Date.now(), offset);
-    const write = (day, pattern) => moment.utc(day, 'YYYY-MM-DD').locale(language).format(pattern);
+    const write = (day, pattern) => moment.utc(Date.parse(day)).locale(language).format(pattern);
     const time = (instant) =>
       moment(instant)
         .utcOffset(offset)

@@ -7,10 +7,12 @@ import { runExpo } from '../../dev/expo.js';
 import { API_PATH, frontDoor } from '../../dev/front-door.js';
 
 /** Builds the app for a browser, unless WARKAT_WEB names a build. Gives the function that removes it. */
-export default async function buildWebApp() {
+export default async function buildWebApp({ minify } = {}) {
   if (process.env.WARKAT_WEB) return async () => {};
   const folder = await mkdtemp(path.join(tmpdir(), 'warkat-web-'));
-  const expo = runExpo('app', ['export', '--platform', 'web', '--output-dir', folder], {
+  const args = ['export', '--platform', 'web', '--output-dir', folder];
+  // Minifying nearly doubles the time of a first build.
+  const expo = runExpo('app', minify ? args : [...args, '--no-minify'], {
     env: { EXPO_PUBLIC_SERVER_URL: API_PATH },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -73,8 +73,9 @@ export function PagedList({ query, rows: given, renderItem, header, empty }) {
         <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={colors.accent} />
       }
       initialNumToRender={7}
-      maxToRenderPerBatch={4}
-      windowSize={7}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={30}
+      windowSize={5}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

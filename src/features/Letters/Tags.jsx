@@ -16,11 +16,13 @@ const TONES = {
   task: { open: 'info', overdue: 'danger', done: 'accent', withdrawn: 'soft' },
 };
 
-export function LetterTag({ of, value }) {
+function NamedTag({ of, value }) {
   const { t } = useTranslation();
-  const tone = TONES[of][value];
-  return tone ? <Tag tone={tone} label={t(`${of}.${value}`)} /> : null;
+  return <Tag tone={TONES[of][value]} label={t(`${of}.${value}`)} />;
 }
+
+// Most of a row's tags are absent, and should then cost a scrolling list nothing.
+export const LetterTag = (tag) => (TONES[tag.of][tag.value] ? <NamedTag {...tag} /> : null);
 
 export function LetterTags({ letter }) {
   return (
