@@ -41,5 +41,20 @@ export const EVENT_KINDS = [
   'imported',
 ];
 
+const THREAD_EVENTS = [
+  'created',
+  'edited',
+  'submitted',
+  'taken_back',
+  'returned',
+  'sent',
+  'received',
+  'corrected',
+  'archived',
+  'unarchived',
+];
+/** Whether an event can change the line that its letter has in the other letters of its thread. */
+export const showsInThread = ({ kind }) => THREAD_EVENTS.includes(kind);
+
 /** The link that opens a letter in the app. */
 export const letterLink = (id) => `warkat://letters/${id}`;

@@ -1,19 +1,33 @@
 // What every change of a letter shares.
-import { ACTIONS, checkAction, parse, Refusal, yearOf } from '@warkat/rules';
+import {
+  ACTIONS,
+  checkAction,
+  isConfidential,
+  parse,
+  Refusal,
+  showsInThread,
+  yearOf,
+} from '@warkat/rules';
 import { member } from './access.js';
 import { newId } from './store.js';
 import { outcomeOf, viewOf } from './view.js';
 import { sees } from './visibility.js';
 
 /** Every unit sees a change of the letter's fields or files; of the rest, what its timeline shows. */
-function markRevisions(before, after) {
-  const [was, is] = [before, after].map((letter) =>
-    JSON.stringify([letter?.version, letter?.files]),
-  );
-  const told = after.events.slice(before?.events.length).flatMap(({ knownIn }) => knownIn);
-  for (const [unit, holding] of Object.entries(after.holdings)) {
-    if (was !== is || told.includes(unit)) holding.revision++;
-  }
+function markRevisions(store, before, after) {
+  const letter = after ?? before;
+  const [was, is] = [before, after].map((each) => JSON.stringify([each?.version, each?.files]));
+  const events = letter.events.slice(before?.events.length);
+  const told = events.flatMap(({ knownIn }) => knownIn);
+  const units = Object.keys(letter.holdings).filter((unit) => was !== is || told.includes(unit));
+
+  const isOpen = [before, after].some((each) => each && !isConfidential(each));
+  const revised =
+    isOpen && (!after || events.some(showsInThread))
+      ? store.letters.all((other) => other.thread_id === letter.thread_id)
+      : [letter];
+  for (const { holdings } of revised)
+    for (const unit of units) if (holdings[unit]) holdings[unit].revision++;
 }
 
 /**
@@ -29,8 +43,7 @@ export function atomically({ store, user, headers, name }, id, work) {
   const [letter, counters] = structuredClone([store.letters.get(id), store.counters]);
   try {
     const made = work(store.letters.get(id));
-    const changed = store.letters.get(id);
-    if (changed) markRevisions(letter, changed);
+    markRevisions(store, letter, store.letters.get(id));
     if (key) store.retryKeys.set(user.id + key, { name, made });
     return made;
   } catch (refusal) {

@@ -10,7 +10,7 @@ import { PASSWORD, PEOPLE } from '../support/staff.js';
 
 const about = ({ id }) => ['letter', { id }];
 
-/** Everyone listens. `whoHears(change)` names those who are told of a letter by that change. */
+/** Everyone listens. `whoHears(change)` names those whom a change tells of any letter, or of `letter`. */
 async function listeningOffice() {
   // With one connection to the database, signals are relayed in the order in which they were sent.
   const place = await office({ connections: 1 });
@@ -18,11 +18,12 @@ async function listeningOffice() {
   const names = ['admin', ...Object.keys(PEOPLE)];
   const sockets = await Promise.all(names.map((name) => liveSocket(address, place[name])));
 
-  async function whoHears(change) {
+  async function whoHears(change, letter) {
+    const isNews = ([kind, { id }]) => kind === 'letter' && (!letter || id === letter.id);
     await change;
     await signalAccounts(place.database, { users: names.map((name) => place[name].id), units: [] });
     await soon(() => sockets.every(({ heard }) => heard.at(-1)?.[0] === 'account')).toBe(true);
-    return names.filter((_, index) => sockets[index].heard.splice(0).length > 1);
+    return names.filter((_, index) => sockets[index].heard.splice(0).some(isNews));
   }
   return { ...place, whoHears };
 }
@@ -63,6 +64,24 @@ test('only those who see a confidential letter, or have just lost sight of it, h
     'logHead',
     'logStaff',
   ]);
+});
+
+test('a change in a thread is signalled to those who see both of its letters', async () => {
+  const { whoHears, opsHead, logClerk, logHead, logStaff, ops, logistics } =
+    await listeningOffice();
+  const open = await opsHead.sendLetter({ to: [logistics] });
+  await whoHears(open);
+  const secret = await logClerk.submitLetter({
+    reply_to_id: open.id,
+    to: [ops],
+    classification: 'confidential',
+  });
+  expect(await whoHears(secret, open)).toEqual(['logClerk', 'logHead']);
+  expect(await whoHears(logHead.approve(secret), open)).toEqual(['opsHead', 'logClerk', 'logHead']);
+  expect(await whoHears(logClerk.draftLetter({ reply_to_id: open.id }), secret)).toEqual([
+    'logHead',
+  ]);
+  expect(await whoHears(logStaff.read(open), secret)).toEqual([]);
 });
 
 test("a change to an account is signalled to its user and the unit's head", async () => {

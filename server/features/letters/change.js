@@ -4,6 +4,7 @@ import { idParam } from '../../http/params.js';
 import { recordEvents } from './events.js';
 import { recordOpening } from './openings.js';
 import { claimRetryKey } from './retry-keys.js';
+import { lockThread } from './threads.js';
 import { loadLetter, loadReceipt } from './view.js';
 
 export const letterId = (request) => idParam(request, 'no_access');
@@ -20,7 +21,7 @@ export function withLetter(request, { id, madeId = id, seen }, work) {
   return server.database.transaction(async (db) => {
     const [retryOf, , letter] = await Promise.all([
       claimRetryKey(db, request, { madeId, now: server.time().now }),
-      lockLetter(db, id),
+      Promise.all([lockLetter(db, id), lockThread(db, id)]),
       loadLetter(db, user, id, { brief: true, seen }),
     ]);
     return work({ db, user, letter, retryOf, request, ...server.time() });

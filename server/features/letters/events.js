@@ -1,6 +1,21 @@
-import { isConfidential } from '@warkat/rules';
+import { isConfidential, showsInThread } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
 import { signalLetter } from '../live/signals.js';
+import { reviseThread } from './threads.js';
+
+/** `letter` is the letter as it was before the change. */
+const signalOf = ({ user, letter }, units, concerned = []) => ({
+  id: letter.id,
+  units,
+  wasOpen: !isConfidential(letter),
+  users: letter.number ? concerned : [letter.created_by],
+  usersUnit: user.unit_id,
+});
+
+async function tellThread(change, signal) {
+  const others = await reviseThread(change, signal.units);
+  await Promise.all(others.map((listedIn) => signalLetter(change.db, { ...signal, listedIn })));
+}
 
 /**
  * Writes what happened to a letter, and tells the units that may know of it.
@@ -8,18 +23,15 @@ import { signalLetter } from '../live/signals.js';
  * It may also name `affects`, other units whose view it changes, and `concerns`, a user who loses
  * sight of the letter by it. One with no `kind` only tells, and stays off the timeline.
  */
-export function recordEvents({ db, user, now, letter }, happened) {
+export async function recordEvents(change, happened) {
+  const { db, user, now, letter } = change;
   const events = [happened].flat().map((event) => ({ unit_id: user.unit_id, ...event }));
-  if (!events.length) return undefined;
-  const units = [
-    ...new Set(
-      events.flatMap((event) =>
-        [event.unit_id, event.shared_with ?? [], event.affects ?? []].flat(),
-      ),
-    ),
-  ];
+  if (!events.length) return;
+  const named = (field) => events.flatMap((event) => event[field] ?? []);
+  const units = [...new Set(['unit_id', 'shared_with', 'affects'].flatMap(named))];
+  const signal = signalOf(change, units, named('concerns'));
 
-  return Promise.all([
+  await Promise.all([
     db.all(sql`
       with touched as (
         update copies set revision = revision + 1 where letter_id = ${letter.id} and unit_id = any(${units}))
@@ -28,20 +40,13 @@ export function recordEvents({ db, user, now, letter }, happened) {
         (select name from units where id = e.unit_id), e.kind, e.note, e.changes, ${now}
       from json_to_recordset(${JSON.stringify(events.filter(({ kind }) => kind))})
         as e (unit_id uuid, shared_with uuid, kind text, note text, changes jsonb)`),
-    announce(
-      { db, user, letter },
-      units,
-      events.flatMap((event) => event.concerns ?? []),
-    ),
+    signalLetter(db, signal),
+    events.some(showsInThread) && tellThread(change, signal),
   ]);
 }
 
-/** `letter` is the letter as it was before the change. */
-export const announce = ({ db, user, letter }, units, concerned = []) =>
-  signalLetter(db, {
-    id: letter.id,
-    units,
-    wasOpen: !isConfidential(letter),
-    users: letter.number ? concerned : [letter.created_by],
-    usersUnit: user.unit_id,
-  });
+/** Tells the user's unit of a letter, and writes no event. */
+export function tellOwnUnit(change) {
+  const signal = signalOf(change, [change.user.unit_id]);
+  return Promise.all([signalLetter(change.db, signal), tellThread(change, signal)]);
+}

@@ -1,6 +1,7 @@
 // A letter as one unit sees it.
 import { allowedActions, dispositionActions, keepUntil } from '@warkat/rules';
 import { empty, jsonRow, jsonRows, sql } from '../../database/sql.js';
+import { restOfThread } from './threads.js';
 import { asUser, ownCopy } from './visibility.js';
 
 const state = sql`case when c.archived_at is null then c.state else 'archived' end as state`;
@@ -46,10 +47,8 @@ const events = sql`
 const thread = sql`
   select t.id, t.number, t.subject, t.letter_date, ${state}, c.incoming,
     t.sender_unit_name, t.sender_external, t.external_addressee, t.first_recipient_name, t.recipient_count
-  from (select * from letters where id = l.thread_id
-        union all select * from letters where thread_id = coalesce(l.thread_id, l.id)) t
-    cross join lateral (${ownCopy(sql`t.id`)}) c
-  where t.id <> l.id order by coalesce(t.sent_at, t.created_at), c.position`;
+  from (${restOfThread}) t cross join lateral (${ownCopy(sql`t.id`)}) c
+  order by coalesce(t.sent_at, t.created_at), c.position`;
 
 const category = sql`select id, code, name, retention_years from archive_categories where id = c.category_id`;
 

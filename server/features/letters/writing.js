@@ -15,9 +15,9 @@ import {
 import { insertRow, sql } from '../../database/sql.js';
 import { announceFiles, detachFiles } from '../attachments/records.js';
 import { changeLetter, concludeChange, withLetter } from './change.js';
-import { announce } from './events.js';
+import { tellOwnUnit } from './events.js';
 import { deliver, findAll, holdersOf, moveLetter, updateLetter } from './store.js';
-import { asUser, ownCopy } from './visibility.js';
+import { linkToThread } from './threads.js';
 
 // A draft may name a unit that has since been closed; submitting it is what gets refused.
 const anyUnit = sql`select id, name from units`;
@@ -44,16 +44,6 @@ async function readDraft({ db, today }, id, fields) {
         select ${id}, unit_id, place, case when place <= ${to.length} then 'to' else 'copy' end
         from unnest(${[...recipient_unit_ids, ...copy_unit_ids]}::uuid[]) with ordinality as named (unit_id, place)`),
   };
-}
-
-async function linkToThread({ db, user }, replyToId) {
-  if (!replyToId) return {};
-  const link = await db.one(sql`
-    select l.id as reply_to_id, coalesce(l.thread_id, l.id) as thread_id
-    from ${asUser(user)}, lateral (${ownCopy(replyToId)}) c join letters l on l.id = c.letter_id
-    where l.state = 'sent'`);
-  if (!link) throw new Refusal('no_access');
-  return link;
 }
 
 async function insertDraft(change, row, fields) {
@@ -179,10 +169,8 @@ export const reviseLetter = changeLetter(
 );
 
 export const deleteDraft = changeLetter('delete', null, async (change) => {
-  const { db, user, letter } = change;
-  await Promise.all([
-    db.all(sql`delete from letters where id = ${letter.id}`),
-    announce(change, [user.unit_id]),
-  ]);
+  // First, while the draft still leads to its thread.
+  await tellOwnUnit(change);
+  await change.db.all(sql`delete from letters where id = ${change.letter.id}`);
   return [];
 });

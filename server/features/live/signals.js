@@ -13,20 +13,13 @@ const send = (db, signals) =>
 /**
  * Tells those in `units` who can see a letter that it has changed. People who have just lost sight
  * of it must hear too: `wasOpen` says that all members could see it, `users` names others who could
- * if they are still in `usersUnit`.
+ * if they are still in `usersUnit`. With `listedIn`, a letter of the same thread, those of them who
+ * see that letter hear of it instead.
  */
-export function signalLetter(db, { id, units, wasOpen, users, usersUnit = null }) {
+export function signalLetter(db, { units, ...about }) {
   const signals = [];
-  for (let start = 0; start < units.length; start += UNITS_A_SIGNAL) {
-    signals.push({
-      kind: 'letter',
-      id,
-      units: units.slice(start, start + UNITS_A_SIGNAL),
-      wasOpen,
-      users,
-      usersUnit,
-    });
-  }
+  for (let start = 0; start < units.length; start += UNITS_A_SIGNAL)
+    signals.push({ kind: 'letter', ...about, units: units.slice(start, start + UNITS_A_SIGNAL) });
   return send(db, signals);
 }
 

@@ -1,14 +1,15 @@
 import { Server } from 'socket.io';
-import { sql } from '../../database/sql.js';
+import { empty, sql } from '../../database/sql.js';
 import { holderOf } from '../accounts/sessions.js';
 import { ownCopy } from '../letters/visibility.js';
 import { listen } from './listener.js';
 
 const AUDIENCES = {
-  letter: ({ id, units, wasOpen, users, usersUnit }) => sql`
+  letter: ({ id, units, wasOpen, users, usersUnit = null, listedIn }) => sql`
     me.unit_id = any(${units}) and me.role <> 'admin'
     and (${wasOpen} or me.role = 'head' or (me.id = any(${users}) and me.unit_id = ${usersUnit})
-      or exists (${ownCopy(id)}))`,
+      or exists (${ownCopy(id)}))
+    ${listedIn ? sql`and exists (${ownCopy(listedIn)})` : empty}`,
   account: ({ users, units }) =>
     sql`(me.id = any(${users}) or (me.role = 'head' and me.unit_id = any(${units})))`,
 };
@@ -45,7 +46,7 @@ export async function liveUpdates(app) {
     const { sessions } = await database.one(sql`
       select array_agg(s.id) as sessions from users me join sessions s on s.user_id = me.id
       where me.active and s.expires_at > ${time().now} and ${AUDIENCES[signal.kind](signal)}`);
-    if (sessions) io.to(sessions).emit(signal.kind, { id: signal.id });
+    if (sessions) io.to(sessions).emit(signal.kind, { id: signal.listedIn ?? signal.id });
   }
 
   const stopListening = await listen(database, {

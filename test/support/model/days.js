@@ -97,11 +97,12 @@ function checkSignals({ people }, heard, letter, before, after) {
   const faults = people.flatMap((person, index) => {
     const [was, is] = [before[index], after[index]];
     const ids = heard.filter((signal) => signal.person === person).map(({ id }) => id);
+    const inSight = [was, is].flatMap((view) => (view ? [view, ...view.thread] : []));
     const changed = !isDeepStrictEqual(was, is);
     return [
-      changed && !ids.length && 'was not told of a change',
+      changed && !ids.includes(letter.id) && 'was not told of a change',
       changed && was?.revision >= is?.revision && 'sees a change under the same revision',
-      ids.some((id) => id !== letter.id || !(was || is)) && 'heard of a letter out of sight',
+      ids.some((id) => !inSight.some((seen) => seen.id === id)) && 'heard of a letter out of sight',
     ].flatMap((fault) => (fault ? `${person.username} ${fault}` : []));
   });
   expect(faults).toEqual([]);

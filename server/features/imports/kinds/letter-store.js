@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isConfidential } from '@warkat/rules';
 import { sql } from '../../../database/sql.js';
-import { announce } from '../../letters/events.js';
+import { tellOwnUnit } from '../../letters/events.js';
 
 const BATCH = 2000;
 
@@ -54,5 +54,5 @@ export async function storeOldLetters(change, records) {
   }
   // One signal is enough to have open lists fetched again.
   const letter = letters.find((each) => !isConfidential(each)) ?? letters[0];
-  await announce({ ...change, letter }, [change.user.unit_id]);
+  await tellOwnUnit({ ...change, letter });
 }
