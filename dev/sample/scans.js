@@ -1,5 +1,11 @@
 import { degrees, PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 
+const COURTESIES = [
+  'Sehubungan dengan hal tersebut, kami mohon kesediaan Bapak/Ibu untuk menunjuk pejabat yang dapat kami hubungi, sehingga waktu, tempat dan kelengkapannya dapat dibicarakan lebih lanjut.',
+  'Berkas pendukung akan kami sampaikan bila diperlukan. Jawaban dapat dikirim ke sekretariat kami pada hari kerja, pukul 08.00 sampai 15.00, dengan menyebutkan nomor surat ini.',
+  'Demikian surat ini kami sampaikan. Atas perhatian dan kerja sama Bapak/Ibu, kami ucapkan terima kasih.',
+];
+
 /** A one-page PDF that looks like a letter laid a little askew on a scanner. */
 export async function drawScan({ sender, number, subject, text }) {
   const pdf = await PDFDocument.create();
@@ -22,11 +28,18 @@ export async function drawScan({ sender, number, subject, text }) {
   page.drawRectangle({ ...page.getSize(), color: rgb(0.98, 0.97, 0.94) });
   write(sender.toUpperCase(), 760, { font: bold, size: 15 });
   page.drawLine({ start: { x: 70, y: 745 }, end: { x: 525, y: 748 }, thickness: 1.5 });
-  write(`Nomor: ${number}\nPerihal: ${subject}\n\nDengan hormat,\n\n${text}`, 710);
-  write('Hormat kami,', 430, { x: 380 });
+  const paragraphs = [
+    `Nomor: ${number}\nLampiran: -\nPerihal: ${subject}`,
+    'Yth. Kepala Kepolisian Daerah\ndi tempat',
+    'Dengan hormat,',
+    text,
+    ...COURTESIES,
+  ];
+  write(paragraphs.join('\n \n'), 715);
+  write('Hormat kami,', 190, { x: 380 });
   page.drawCircle({
     x: 385,
-    y: 380,
+    y: 140,
     size: 36,
     borderWidth: 2,
     borderColor: rgb(0.35, 0.3, 0.7),
@@ -34,7 +47,7 @@ export async function drawScan({ sender, number, subject, text }) {
   });
   page.drawSvgPath('M0 0 C20 -40 20 30 40 -10 S60 20 110 -8', {
     x: 385,
-    y: 380,
+    y: 140,
     borderWidth: 1.2,
     borderColor: rgb(0.1, 0.1, 0.4),
   });

@@ -7,13 +7,17 @@ import { useSettled } from '../utils/useSettled';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 
-/** `onSearch` hears the text when the user pauses, or undefined when there is none. */
-export function SearchBox({ label, onSearch, pause, onCard }) {
+/**
+ * `onSearch` hears the text when the user pauses, or undefined when there is none.
+ * Each new `handed`, a `{ text }`, replaces what is typed.
+ */
+export function SearchBox({ label, onSearch, pause, onCard, handed }) {
   const { t } = useTranslation();
   const { colors } = usePalette();
   const [text, setText] = useState('');
   const search = useSettled(text.trim(), pause);
   useEffect(() => onSearch(search || undefined), [onSearch, search]);
+  useEffect(() => void (handed && setText(handed.text)), [handed]);
 
   return (
     <View

@@ -9,6 +9,7 @@ import { IconButton } from './Button';
 import { MovingView } from './MovingView';
 import { Overlay } from './OverlayHost';
 import { COLUMN } from './Page';
+import { SecondTapShield } from './SecondTapShield';
 import { Words } from './Words';
 
 const SHRINKS = { flexShrink: 1 };
@@ -26,7 +27,7 @@ function Sheet({ title, onClose, children }) {
   useEffect(() => Keyboard.dismiss(), []);
 
   function close() {
-    if (typed.current) mayDiscard().then((agreed) => agreed && onClose());
+    if (typed.current) mayDiscard(typed.current).then((agreed) => agreed && onClose());
     else onClose();
   }
 
@@ -60,6 +61,7 @@ function Sheet({ title, onClose, children }) {
               <IconButton label={t('common.close')} icon="close" tone="soft" onPress={close} />
             </View>
             <TypedContext value={typed}>{children}</TypedContext>
+            <SecondTapShield />
           </View>
         </MovingView>
       </Modal>
@@ -77,13 +79,16 @@ function revealField(scroller, room) {
   );
 }
 
-/** What a sheet holds. `top` and `actions` stay in view. With something `typed`, closing asks first. */
-export function SheetBody({ top, actions, typed = false, children }) {
+/**
+ * What a sheet holds. `top` and `actions` stay in view. With something `typed`, closing asks first,
+ * and `loss` picks the text that says what is at stake.
+ */
+export function SheetBody({ top, actions, typed = false, loss = 'message', children }) {
   const scroller = useRef(null);
   const sheetTyped = useContext(TypedContext);
   useEffect(() => {
-    sheetTyped.current = typed;
-  }, [sheetTyped, typed]);
+    sheetTyped.current = typed && loss;
+  }, [sheetTyped, typed, loss]);
 
   return (
     <>

@@ -7,6 +7,8 @@ export const DAY = 24 * HOUR;
 
 /** A call with no answer, or a transfer that does not move, is given up after this long. */
 export const PATIENCE = 20 * SECOND;
+/** A form whose work is safe on the phone waits only this long for the server's answer. */
+export const SAVE_WAIT = 5 * SECOND;
 export const LOCK_MINUTES = 15;
 export const SAVED_DAYS = 30;
 /** Half of what Android allows async-storage, so that unsent work always finds room. */

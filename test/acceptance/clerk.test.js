@@ -65,6 +65,9 @@ test('photographed pages are turned, reordered and retaken, and become one uprig
   await clerk.hand('Attach a file', somePdf());
   await clerk.sees('scan.pdf');
 
+  await clerk.tap('Remove Scan 2024-02-14.pdf');
+  await clerk.sees('Remove this attachment?');
+  await clerk.tap('Cancel');
   await clerk.open('Scan 2024-02-14.pdf');
   await clerk.sees('Page 1 of 2');
   await expect.poll(() => inkByQuarter(clerk.pdfPage(1))).toEqual([1, 0, 0, 0]);
@@ -211,4 +214,35 @@ test('an old book is previewed and imported, then filtered and exported', async 
   await clerk.open('Tarif baru');
   await clerk.sees('31 December 2020');
   await expect(clerk.button('Unarchive')).toHaveCount(0);
+});
+
+test('the category used last comes first, and a fruitless search goes on in Archive', async ({
+  office,
+  phoneOf,
+}) => {
+  await office.admin.post('/admin/categories', {
+    code: 'TUK.1',
+    name: 'Undangan',
+    retention_years: 2,
+  });
+  for (const subject of ['Undangan apel', 'Undangan rapat'])
+    await office.logClerk.registerLetter({ subject });
+  const clerk = await phoneOf(office.logClerk);
+  await clerk.open('Undangan rapat');
+  await clerk.tap('Archive');
+  await clerk.choose(/^TUK\.1/);
+  await clerk.tap('Archive');
+  await clerk.tap('Next letter');
+  await clerk.tap('Archive');
+  await expect(clerk.control('radiogroup', 'Archive category').getByRole('radio')).toHaveText([
+    /TUK\.1.*Recently used/,
+    /OPS\.1/,
+  ]);
+  await clerk.tap('Close');
+  await clerk.tap('Back');
+
+  await clerk.type(/^Search number/, 'undangan rapat');
+  await clerk.tap('Look in Archive');
+  await expect(clerk.field('Search the archive')).toHaveValue('undangan rapat');
+  await clerk.sees(/^Found in the subject/);
 });

@@ -36,7 +36,8 @@ test("a head's morning: approve, return, dispose and follow up, while a colleagu
 
   await staff.tap('1 My tasks');
   await staff.open('Dukungan kendaraan');
-  await staff.tap('Mark done');
+  // The sheet's own button rises under the second tap.
+  await staff.button('Mark done').dblclick({ delay: 100 });
   await staff.type('Report', 'Dua belas kendaraan siap');
   await staff.tap('Mark done');
   await head.sees('Dua belas kendaraan siap');

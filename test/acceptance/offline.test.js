@@ -262,3 +262,24 @@ test('an upload that stalls is given up after 20 seconds, and one that still mov
   await limit(-1);
   await expect(clerk.button('Download scan.pdf')).toBeVisible();
 });
+
+test('a slow line does not hold a saved form, and a submit that fails says so', async ({
+  office,
+  phoneOf,
+}) => {
+  const clerk = await phoneOf(office.opsClerk);
+  const held = [];
+  await clerk.context.route('**/api/letters', (route) => void held.push(route), { times: 1 });
+  await clerk.tap('Register External Letter');
+  await fillRegister(clerk, { subject: 'Jalur lambat' });
+  await clerk.tap('Save');
+  await clerk.sees('Waiting for the server');
+  await held[0].continue();
+  await clerk.sees(/Agenda 1$/);
+  expect(await office.opsClerk.list('inbox')).toHaveLength(1);
+
+  await composeToLogistics(clerk, 'Tidak sampai');
+  await clerk.context.route('**/api/letters', (route) => route.abort());
+  await clerk.tap('Submit for approval');
+  await clerk.sees(/^Not submitted/);
+});

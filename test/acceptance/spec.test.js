@@ -11,6 +11,8 @@ async function activate(phone, username, code) {
   await phone.tap('Punya kode aktivasi?');
   await phone.tap('Bahasa: Indonesia');
   await phone.type('Username or NRP', username);
+  await phone.page.keyboard.press('Enter');
+  await expect(phone.field('Activation code')).toBeFocused();
   await phone.type('Activation code', code);
   await phone.type('New password', PASSWORD);
   await phone.tap('Activate account');
@@ -49,9 +51,13 @@ test('1. an admin creates units and users, who sign in and see their unit', asyn
     await admin.type('Username', username);
     await admin.type('E-mail', `${username}@polda.example`);
     await admin.choose(role);
+    await admin.sees(/^Without a unit/);
     await admin.select('Work unit', unit);
     await admin.tap('Invite');
     const code = await admin.text(/^\w{4}-\w{4}-\w{4}$/).textContent();
+    await admin.tap('Close');
+    await admin.sees('This activation code will not be shown again.');
+    await admin.tap('Cancel');
     await admin.tap('Done');
 
     const phone = await phoneOf();

@@ -10,7 +10,10 @@ import { control, Field, useField, wellOf } from './Field';
 /** For codes, numbers and names that the keyboard must not improve. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
-/** With `lines` it takes paragraphs. Other props go to the TextInput. */
+/**
+ * With `lines` it takes paragraphs. `next` names the field that the keyboard's Next key moves to.
+ * Other props go to the TextInput.
+ */
 export const TextField = control(function TextField({
   form,
   name,
@@ -19,6 +22,7 @@ export const TextField = control(function TextField({
   optional,
   icon,
   lines,
+  next,
   after,
   ...input
 }) {
@@ -33,6 +37,12 @@ export const TextField = control(function TextField({
     field.setValue(text);
   }
 
+  const nextKey = next && {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.inputs.get(next).focus(),
+  };
+
   return (
     <Field {...field} hint={hint} optional={optional}>
       <View
@@ -40,6 +50,7 @@ export const TextField = control(function TextField({
       >
         {icon && <Icon name={icon} tone="soft" size={20} />}
         <TextInput
+          ref={(element) => void form.inputs.set(name, element)}
           aria-label={field.label}
           aria-invalid={Boolean(field.fault)}
           value={String(field.value ?? '')}
@@ -51,6 +62,7 @@ export const TextField = control(function TextField({
           textAlignVertical={lines ? 'top' : 'center'}
           style={lines && { minHeight: lines * 22 + 24, maxHeight: 280 }}
           className={`min-h-11 min-w-0 flex-1 rounded-3xl py-3 text-[16px] text-strong outline-none ${icon ? 'px-2.5' : 'px-4'}`}
+          {...nextKey}
           {...input}
         />
         {after}

@@ -22,6 +22,8 @@ export function useForm({
   const { failed } = useFeedback();
   const [tried, setTried] = useState(Boolean(initialErrors));
   const attempt = useRef({});
+  // The text inputs by name, for the keyboard's Next key.
+  const [inputs] = useState(() => new Map());
 
   const form = useFormik({
     initialValues,
@@ -57,5 +59,5 @@ export function useForm({
     return attempt.current.valid;
   }
 
-  return { ...form, submit, unsaved: form.dirty && !form.isSubmitting };
+  return { ...form, inputs, submit, unsaved: form.dirty && !form.isSubmitting };
 }

@@ -35,6 +35,8 @@ export const InvitationSheet = sheetOf(
     const { invitation, activation_code, username, email } = invited;
     return (
       <SheetBody
+        typed={Boolean(activation_code)}
+        loss="code"
         actions={
           <>
             {activation_code && (

@@ -26,7 +26,7 @@ export const UnitSheet = sheetOf(
         typed={form.dirty}
         actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
       >
-        <TextField form={form} name="name" autoCapitalize="words" />
+        <TextField form={form} name="name" next="code" autoCapitalize="words" />
         <TextField
           form={form}
           name="code"

@@ -15,12 +15,21 @@ import { dotted } from '../../utils/words';
 
 export const categoryName = (category) => category && dotted(category.code, category.name);
 
+/** The server's copy of a recent category is the newer, and a `whole` list shows which are gone. */
+function recentFirst(listed, recent, whole) {
+  const first = recent.flatMap(
+    (saved) => listed.find(({ id }) => id === saved.id) ?? (whole ? [] : saved),
+  );
+  return [...new Set([...first, ...listed])];
+}
+
 /** A sheet's body in which one archive category is searched for and chosen. */
-export function CategoryChoice({ chosenId, onChoose, ...body }) {
+export function CategoryChoice({ chosenId, onChoose, recent = [], ...body }) {
   const { t } = useTranslation();
   const [q, setSearch] = useState();
   const query = useCategoriesInfiniteQuery({ q }, { refetchOnMountOrArgChange: true });
-  const categories = useRows(query);
+  const listed = useRows(query);
+  const categories = listed && !q ? recentFirst(listed, recent, !query.hasNextPage) : listed;
   return (
     <SheetBody
       top={<SearchBox onCard label={t('categories.search')} onSearch={setSearch} />}
@@ -36,7 +45,10 @@ export function CategoryChoice({ chosenId, onChoose, ...body }) {
             key={category.id}
             role="radio"
             title={categoryName(category)}
-            detail={t('categories.kept', { n: category.retention_years })}
+            detail={dotted(
+              recent.some(({ id }) => id === category.id) && t('categories.recent'),
+              t('categories.kept', { n: category.retention_years }),
+            )}
             chosen={category.id === chosenId}
             onPress={() => onChoose(category)}
           />

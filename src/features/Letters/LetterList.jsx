@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PagedList, useRows } from '../../components/list/PagedList';
 import { Notice } from '../../components/Notice';
 import { useAccount, useOnline } from '../../context/ServicesContext';
@@ -11,6 +10,7 @@ import {
 import { useFeedback } from '../../utils/useFeedback';
 import { useSaved } from '../Saved/useSaved';
 import { LetterRow } from './LetterRow';
+import { NothingFound } from './NothingFound';
 
 /** The saved rows show at once, and stay if the server does not answer. */
 function useLetterRows(params) {
@@ -26,7 +26,6 @@ function useLetterRows(params) {
 
 /** The letters that `params` ask for. `empty` is `{ icon, title, hint }`. */
 export function LetterList({ params, header, empty }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { failed } = useFeedback();
   const [changeLetter] = useChangeLetterMutation();
@@ -50,16 +49,13 @@ export function LetterList({ params, header, empty }) {
     [params.q, open, read],
   );
 
-  const nothing = params.q
-    ? { icon: 'search-outline', title: t('search.none'), hint: t('search.noneHint') }
-    : empty;
   return (
     <PagedList
       query={query}
       rows={rows}
       renderItem={renderItem}
       header={header}
-      empty={<Notice {...nothing} />}
+      empty={params.q ? <NothingFound params={params} /> : <Notice {...empty} />}
     />
   );
 }

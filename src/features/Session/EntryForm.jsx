@@ -70,6 +70,7 @@ export function EntryForm({ title, url, schema, initialValues, fields, notice, l
       <TextField
         form={form}
         name="username"
+        next={'code' in form.values ? 'code' : 'password'}
         label={t('signIn.username')}
         icon="person-outline"
         autoComplete="username"

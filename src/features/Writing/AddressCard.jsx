@@ -22,7 +22,7 @@ export function AddressCard({ form }) {
       {form.values.direction === 'internal' ? (
         <UnitsField form={form} name="recipient_unit_ids" />
       ) : (
-        <TextField form={form} name="external_addressee" autoCapitalize="words" />
+        <TextField form={form} name="external_addressee" next="subject" autoCapitalize="words" />
       )}
       <UnitsField form={form} name="copy_unit_ids" />
     </Card>

@@ -54,11 +54,10 @@ export const FilesCard = memo(function FilesCard({ entry, letter, classification
   }
 
   async function remove(file) {
-    const forGood = file.state === 'stored' && isRegistered(letter);
-    if (
-      !forGood ||
-      (await confirm({ ...t('questions.withdrawScan', { returnObjects: true }), danger: true }))
-    )
+    // A scan made in the app exists nowhere else, so every removal asks.
+    const question =
+      file.state === 'stored' && isRegistered(letter) ? 'withdrawScan' : 'removeFile';
+    if (await confirm({ ...t(`questions.${question}`, { returnObjects: true }), danger: true }))
       await desk.removeFile(entry.id, file.id);
   }
 

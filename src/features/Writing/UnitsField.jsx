@@ -40,7 +40,9 @@ const UnitsSheet = sheetOf(
         top={<SearchBox onCard label={t('units.search')} pause={0} onSearch={setSearch} />}
         actions={<Button label={t('units.chosen', { n: chosen.length })} onPress={onClose} />}
       >
-        {!rows.length && <Words tone="soft">{t('search.nothing')}</Words>}
+        {!rows.length && (
+          <Words tone="soft">{t(units.length ? 'search.nothing' : 'units.askAdmin')}</Words>
+        )}
         <View>
           {!search && units.length > 1 && (
             <PickRow title={t('units.all')} chosen={allChosen(everyId)} onPress={toggle(everyId)} />

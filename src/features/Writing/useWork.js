@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useForm } from '../../components/form/useForm';
+import { SAVE_WAIT } from '../../constants/phone';
 import { useAccount, useDevice } from '../../context/ServicesContext';
 import { contentOf } from '../../services/Unsent/entry';
 import { useFeedback } from '../../utils/useFeedback';
@@ -11,13 +12,31 @@ import { useBindScan } from '../Scan/useBindScan';
 export const useEntry = (id) =>
   useSelector((state) => state.unsent.entries.find((entry) => entry.id === id));
 
+/** On a slow line this gives the outcome of work that must wait, and the courier carries on. */
+function saveBriefly(desk, id, values) {
+  let timer;
+  return new Promise((resolve, reject) => {
+    const onSafe = () => (timer = setTimeout(() => resolve({}), SAVE_WAIT));
+    desk.save(id, values, onSafe).then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+}
+
 /**
  * A form whose every keystroke is kept on the phone. It goes on with the unsent work `entryId`, or
  * changes `letter`, or starts a new letter; `values` are what it starts from in the last two cases.
  * `mayProceed(intent)` comes before a save, and `onSaved(outcome, intent)` after one that
- * the server has not refused.
+ * the server has not refused. Only an intent that `needsAnswer` waits out a slow line.
  */
-export function useWork({ entryId, letter: opened, values, schema, check, mayProceed, onSaved }) {
+export function useWork({
+  entryId,
+  letter: opened,
+  values,
+  schema,
+  check,
+  mayProceed,
+  needsAnswer,
+  onSaved,
+}) {
   const { t } = useTranslation();
   const device = useDevice();
   const { desk } = useAccount();
@@ -42,7 +61,9 @@ export function useWork({ entryId, letter: opened, values, schema, check, mayPro
     async onSubmit(filled, intent) {
       if (mayProceed && !(await mayProceed(intent))) return;
       await bindScan(first.id);
-      const outcome = await desk.save(first.id, filled);
+      const outcome = await (needsAnswer?.(intent)
+        ? desk.save(first.id, filled)
+        : saveBriefly(desk, first.id, filled));
       if (outcome.refusal) throw outcome.refusal;
       await onSaved(outcome, intent);
     },

@@ -28,8 +28,8 @@ const CategorySheet = sheetOf(
         typed={form.dirty}
         actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
       >
-        <TextField form={form} name="code" {...VERBATIM} />
-        <TextField form={form} name="name" />
+        <TextField form={form} name="code" next="name" {...VERBATIM} />
+        <TextField form={form} name="name" next="retention_years" />
         <TextField
           form={form}
           name="retention_years"

@@ -70,8 +70,14 @@ export function UserScreen({ navigation, route }) {
         }
       >
         <Card>
-          <TextField form={form} name="full_name" autoCapitalize="words" />
-          <TextField form={form} name="username" hint={t('users.usernameHint')} {...VERBATIM} />
+          <TextField form={form} name="full_name" next="username" autoCapitalize="words" />
+          <TextField
+            form={form}
+            name="username"
+            next="email"
+            hint={t('users.usernameHint')}
+            {...VERBATIM}
+          />
           <TextField form={form} name="email" inputMode="email" {...VERBATIM} />
           {isSelf ? (
             <Remark text={t('users.self')} />
@@ -87,13 +93,14 @@ export function UserScreen({ navigation, route }) {
                 form={form}
                 name="unit_id"
                 none={t('common.none')}
+                hint={!form.values.unit_id && form.values.role !== 'admin' && t('users.noUnitHint')}
                 options={unitOptions(
                   units.filter(({ id, active }) => active || id === user?.unit_id),
                 )}
               />
             </>
           )}
-          <TextField form={form} name="rank" optional autoCapitalize="words" />
+          <TextField form={form} name="rank" next="post" optional autoCapitalize="words" />
           <TextField form={form} name="post" optional autoCapitalize="words" />
         </Card>
         {user && !isSelf && (

@@ -1,5 +1,5 @@
 import { writesLetters } from '@warkat/rules';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoreMenu } from '../../components/MoreMenu';
 import { Page } from '../../components/Page';
@@ -10,12 +10,15 @@ import { ArchiveFilters, archiveParams, NO_FILTERS } from '../../features/Archiv
 import { LetterList } from '../../features/Letters/LetterList';
 import { paper } from '../../services/Letters/papers';
 
-export function ArchiveScreen({ navigation }) {
+export function ArchiveScreen({ navigation, route }) {
   const { t } = useTranslation();
   const user = useUser();
   const sharePaper = useSharePaper();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [q, setSearch] = useState();
+  // A search that another tab hands over is for the whole archive.
+  const handed = route.params?.search;
+  useEffect(() => setFilters(NO_FILTERS), [handed]);
   const narrowed = archiveParams(filters);
   const params = { box: 'archive', ...narrowed, q };
   const empty = Object.keys(narrowed).length
@@ -43,7 +46,7 @@ export function ArchiveScreen({ navigation }) {
       title={t('tabs.Archive')}
       subtitle={user.unit_name}
       tools={<MoreMenu items={menu} />}
-      search={<SearchBox label={t('archive.search')} onSearch={setSearch} />}
+      search={<SearchBox label={t('archive.search')} handed={handed} onSearch={setSearch} />}
     >
       <LetterList
         params={params}

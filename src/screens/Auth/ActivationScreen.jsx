@@ -16,6 +16,7 @@ export function ActivationScreen({ navigation }) {
           <TextField
             form={form}
             name="code"
+            next="password"
             label={t('signIn.code')}
             hint={t('signIn.codeHint')}
             icon="key-outline"

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { Remark } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PageBody } from '../../components/PageBody';
+import { SecondTapShield } from '../../components/SecondTapShield';
 import { Pending } from '../../components/Skeletons';
 import { AttachmentsCard } from '../../features/Detail/AttachmentsCard';
 import { HeadCard } from '../../features/Detail/HeadCard';
@@ -43,6 +44,7 @@ export function LetterScreen({ route, navigation }) {
       {offersNext && (
         <Button label={t('letter.next')} icon="arrow-forward" className="grow-[8]" onPress={next} />
       )}
+      <SecondTapShield key={buttons.join()} />
     </>
   );
 

@@ -20,7 +20,7 @@ import { useFeedback } from '../../utils/useFeedback';
 export function ComposeScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const user = useUser();
-  const { done, failed } = useFeedback();
+  const { done, failed, note } = useFeedback();
   const { perform, ask } = usePerform();
   const leave = useLeave(params.letter);
 
@@ -32,12 +32,15 @@ export function ComposeScreen({ route: { params = {} } }) {
     schema: draftSchema,
     check: (values, action) => action && addressingFaults(values),
     mayProceed: (action) => action !== 'approve' || ask(action),
+    needsAnswer: Boolean,
     async onSaved({ letter, secondDraft, uploads }, action) {
       if (letter && !secondDraft) {
         if (action) await uploads.then(() => perform(action, letter)).catch(failed);
         else done(t('compose.saved'));
       }
       leave(letter);
+      // Only the draft syncs by itself, so the user must not think that the letter is on its way.
+      if (action && !letter) note(t(`compose.onlySaved.${action}`));
     },
   });
   const { form, entry, letter, save } = work;
@@ -74,7 +77,7 @@ export function ComposeScreen({ route: { params = {} } }) {
         )}
         <AddressCard form={form} />
         <Card>
-          <TextField form={form} name="subject" />
+          <TextField form={form} name="subject" next="body" />
           <ChoiceField form={form} name="classification" options={CLASSIFICATIONS} />
           <HeadlessWarning values={form.values} />
           <ChoiceField form={form} name="priority" options={PRIORITIES} />

@@ -71,7 +71,7 @@ export function RegisterScreen({ navigation, route: { params = {} } }) {
       <PageBody actions={actions}>
         {params.previous && <Remark tone="accent" {...params.previous} />}
         <Card>
-          <TextField form={form} name="sender_external" autoCapitalize="words" />
+          <TextField form={form} name="sender_external" next="number" autoCapitalize="words" />
           <TextField form={form} name="number" autoCapitalize="characters" autoCorrect={false} />
           {!form.isSubmitting && (
             <DuplicateWarning values={form.values} letterId={entry.letterId} />
@@ -80,7 +80,7 @@ export function RegisterScreen({ navigation, route: { params = {} } }) {
           <DateField form={form} name="received_date" max={today} />
         </Card>
         <Card>
-          <TextField form={form} name="subject" />
+          <TextField form={form} name="subject" next="summary" />
           <ChoiceField
             form={form}
             name="classification"

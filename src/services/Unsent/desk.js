@@ -102,8 +102,8 @@ export function openDesk({ tray, courier, device, user }) {
       }
     },
 
-    /** Saves the form, which is safe from here on, and gives the outcome of the courier's first try. */
-    async save(id, values) {
+    /** Saves the form, calls `onSafe` once it is on the disk, and gives the outcome of the courier's first try. */
+    async save(id, values, onSafe) {
       // Behind all others, also when the phone's clock has been set back.
       const at = Math.max(Date.now(), ...tray.all().map((entry) => entry.at + 1));
       const release = tray.hold(tray.get(id));
@@ -111,6 +111,7 @@ export function openDesk({ tray, courier, device, user }) {
         await tray.update(id, (entry) =>
           asSaved(withTyping(entry, { values }), { unitId: user().unit_id, at }),
         );
+        onSafe?.();
         return await courier.send(id);
       } catch (failure) {
         // It shows as waiting, so it must go once the phone has room for it.
