@@ -55,6 +55,7 @@ export class HeadlessPhone {
   disk = makeDisk();
   /** `METHOD /path` of each call that the app has made. */
   calls = [];
+  callsUnderWay = 0;
   connected = true;
   #traps = [];
   #run;
@@ -93,13 +94,20 @@ export class HeadlessPhone {
     );
   }
 
+  /** A line that goes down takes the replies under way with it. */
+  async #pass(config) {
+    this.callsUnderWay += 1;
+    const reply = await this.backend.adapter(config).finally(() => (this.callsUnderWay -= 1));
+    return this.connected ? reply : LOST_REQUEST();
+  }
+
   async #carry(config, step) {
     await step();
     const call = `${config.method.toUpperCase()} ${config.url.replace(this.backend.address, '')}`;
     this.calls.push(call);
     if (!this.connected) return LOST_REQUEST();
     const trap = this.#traps.find(({ pattern, times }) => times > 0 && pattern.test(call));
-    const pass = () => this.backend.adapter(config);
+    const pass = () => this.#pass(config);
     if (trap) trap.times -= 1;
     try {
       return await (trap ? trap.fault(pass, config) : pass());
@@ -191,8 +199,10 @@ export class HeadlessPhone {
   reopen = ({ id }) => openForm(this.account.desk, this.account.desk.get(id));
 
   async keepFile(letter, attachment) {
-    const { downloads } = this.account;
+    const { downloads, letters } = this.account;
     await downloads.keep(attachment, letter, await downloads.read(attachment, letter));
+    // Keeping a file has its letter fetched again. This waits behind that.
+    await letters.refresh([]);
   }
 
   get hasSentAll() {

@@ -1,7 +1,7 @@
 // One real server for a file of tests on headless phones. Each test gets a unit of its own.
 import { afterAll, afterEach, beforeAll, vi } from 'vitest';
 import { sql } from '../../server/database/sql.js';
-import { HeadlessPhone } from './headless-phone.js';
+import { HeadlessPhone, until } from './headless-phone.js';
 import { listen } from './network.js';
 import { startServer } from './server.js';
 import { staffOffice } from './staff.js';
@@ -27,11 +27,13 @@ export function phoneOffice() {
       };
     },
 
-    /** A phone on which `person` has signed in, and which has saved their lists. */
+    /** A phone on which `person` has signed in, which has saved their lists and has fallen quiet. */
     async phoneOf(person, backend) {
       const phone = await new HeadlessPhone({ address: office.address, ...backend }).start();
       await phone.signIn(person);
       await phone.stocked();
+      // A socket that is slow to connect brings a second catching up.
+      await until(() => phone.socket.connected && !phone.callsUnderWay);
       return phone;
     },
 
