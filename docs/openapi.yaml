@@ -596,6 +596,9 @@ paths:
                       type: string
                       format: uuid
                       description: As announced, or any new one.
+                    announced:
+                      type: boolean
+                      description: If true, a file that has been removed since gets 409 `file_removed`.
       responses:
         '200':
           description: OK

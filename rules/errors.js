@@ -22,6 +22,7 @@ export const ERRORS = {
   stale_version: [409, 'The letter has changed since you opened it.'],
   unit_changed: [409, 'This letter was written for another work unit than yours.'],
   uploads_unfinished: [409, 'Finish or remove the unfinished uploads first.'],
+  file_removed: [409, 'The file was removed from the letter before it arrived.'],
   key_reused: [409, 'This Idempotency-Key was used for another call.'],
   number_taken: [
     409,

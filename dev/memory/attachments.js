@@ -61,7 +61,7 @@ function mayFinishUploading({ user, now }, letter, file) {
   return (letter.created_by === user.id && isFresh) || file?.uploaded_by === user.id;
 }
 
-function attach(change, { id, file_name }, { bytes, sha256 }) {
+function attach(change, { id, file_name, announced }, { bytes, sha256 }) {
   const { store, user, letter } = change;
   const known = letter?.files.find((file) => file.id === id);
   if (!sees(user, letter) && !mayFinishUploading(change, letter, known))
@@ -73,6 +73,7 @@ function attach(change, { id, file_name }, { bytes, sha256 }) {
 
   if (!known || letter.unit_id !== user.unit_id) {
     checkAction('attach', user, viewOf(change, letter));
+    if (announced) throw new Refusal('file_removed');
     announceFiles(change, [{ id, file_name }]);
     if (!isRegistered(letter) && letter.created_by !== user.id) revise(change);
   }

@@ -5,6 +5,7 @@ import { CLASSIFICATIONS, DIRECTIONS, OUTGOING_DIRECTIONS, PRIORITIES } from '..
 import {
   choice,
   comingDay,
+  flag,
   id,
   ids,
   line,
@@ -86,6 +87,8 @@ export const taskSchema = object({ disposition_id: id().required('required'), no
 export const uploadSchema = object({
   id: id(),
   file_name: line(LIMITS.fileName).required('required'),
+  // Without this, a file whose announcement has been removed would pass for a new one.
+  announced: flag().default(false),
 });
 export const openingSchema = object({
   seconds_ago: whole(0, 2 ** 31 - 1)

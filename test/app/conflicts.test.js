@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { somePdf } from '../support/files.js';
-import { LOST_REPLY, LOST_REQUEST } from '../support/headless-phone.js';
+import { LOST_REPLY, LOST_REQUEST, until } from '../support/headless-phone.js';
 import { phoneOffice } from '../support/phone-office.js';
 
 const office = phoneOffice();
@@ -111,6 +111,20 @@ describe('a file that has yet to reach its draft', () => {
     await clerk.delete(`/letters/${draft.id}`);
     await reconnect(phone);
     expect(await outboxOf(clerk)).toEqual([['Asli', 'draft', ['stored']]]);
+  });
+
+  test('and is removed elsewhere stays on the phone, until its user attaches it again', async () => {
+    const { clerk, head, draft, phone } = await failedUpload();
+    const [{ id, files }] = phone.unsent;
+    const without = await head.delete(`/letters/${draft.id}/attachments/${files[0].id}`);
+    await phone.start();
+    await until(() => phone.unsent[0].files[0].failure.code === 'file_removed');
+    await phone.compose(without).finish({ subject: 'Lain' });
+    expect(await outboxOf(clerk)).toEqual([['Lain', 'draft', []]]);
+
+    await phone.account.desk.retryFile(id, files[0].id);
+    expect(await outboxOf(clerk)).toEqual([['Lain', 'draft', ['stored']]]);
+    expect(phone.unsent).toEqual([]);
   });
 
   test('goes with a draft that is deleted on this phone', async () => {

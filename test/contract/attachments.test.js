@@ -84,6 +84,21 @@ onBoth((office) => {
     ]);
   });
 
+  test('an announced file that was removed before it came is not attached again', async () => {
+    const { opsClerk } = await office();
+    for (const write of [opsClerk.draftLetter, opsClerk.registerLetter]) {
+      const [kept, removed] = [announced(), announced()];
+      const letter = await write({ coming_files: [kept, removed] });
+      const upload = ({ id }) => opsClerk.attach(letter, somePdf(), { id, announced: 'true' });
+      await opsClerk.delete(`/letters/${letter.id}/attachments/${removed.id}`);
+      await upload(kept);
+      await refusedAs(upload(removed), 409, 'file_removed');
+      expect((await opsClerk.open(letter)).attachments).toMatchObject([
+        { id: kept.id, state: 'stored' },
+      ]);
+    }
+  });
+
   test('a wrong scan stays on record, and no longer opens', async () => {
     const { logClerk } = await office();
     const letter = await logClerk.registerLetter();

@@ -28,7 +28,7 @@ const uploadable = (attachmentId, now) => sql`(${visible} or (c.unit_id = me.uni
     and ((l.created_by = me.id and l.created_at > ${later(now, -DAY)} and c.archived_at is null)
       or exists (select from attachments where id = ${attachmentId} and letter_id = l.id and uploaded_by = me.id)))))`;
 
-async function attach(change, { id, file_name }, file) {
+async function attach(change, { id, file_name, announced }, file) {
   const { db, user, letter } = change;
   const known = letter.attachments.find((attachment) => attachment.id === id);
   if (known?.sha256) {
@@ -38,6 +38,7 @@ async function attach(change, { id, file_name }, file) {
   // The unit that announced a file may finish it whatever has become of the letter since.
   if (!known || !letter.own) checkAction('attach', user, letter);
   if (!known) {
+    if (announced) throw new Refusal('file_removed');
     await announceFiles(change, [{ id, file_name }]);
     // Its author must not send a draft without having seen a colleague's file.
     if (!isRegistered(letter) && letter.created_by !== user.id) await updateLetter(change, {});

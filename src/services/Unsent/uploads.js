@@ -7,6 +7,10 @@ import { asFailure, isRefusal } from '../Http/failure';
 import { uploadsOf, withoutFiles } from './entry';
 import { hasMovedOn, withFailedUpload, withFileTurnedAway } from './sending';
 
+// Someone took it off its letter. It stays on the phone, and goes back only if its user retries it.
+const wasRemoved = ({ failure }) => failure?.code === 'file_removed';
+const isStalled = ({ failure }) => failure && !isRefusal(failure);
+
 /** `on` is `{ uploaded(letterId, attachment), progress(id, fraction), requeued() }`. */
 export function startUploads({ tray, client, device, isOnline, on }) {
   const lane = inTurn();
@@ -17,16 +21,16 @@ export function startUploads({ tray, client, device, isOnline, on }) {
   let stopped = false;
 
   const fileOf = (id, fileId) => tray.get(id)?.files.find((file) => file.id === fileId);
-  const isStalled = ({ failure }) => failure && !isRefusal(failure);
 
-  async function upload({ id, blob, letterId, file_name, mime }, cancel) {
+  async function upload(file, cancel) {
+    const { id, blob, letterId, file_name, mime } = file;
     let moving = true;
     const onProgress = (fraction) => moving && on.progress(id, fraction);
     try {
       onProgress(0);
       const attachment = await client.upload({
         url: `/letters/${letterId}/attachments`,
-        fields: { id },
+        fields: { id, announced: String(!wasRemoved(file)) },
         file: { bytes: await tray.readBlob(blob), name: file_name, mime },
         holds: 'sha256',
         onProgress,
@@ -86,9 +90,10 @@ export function startUploads({ tray, client, device, isOnline, on }) {
   return {
     resume,
     retry,
-    insist: (entry) => Promise.all(uploadsOf(entry).map((file) => retry(entry.id, file.id))),
+    insist: (entry) =>
+      Promise.all(uploadsOf(entry).map((file) => wasRemoved(file) || retry(entry.id, file.id))),
     skipWait: again.skip,
-    /** A file that arrived after its removal would be attached again. */
+    /** Spends no more of the line on files that the user has removed. */
     cutRemoved: () =>
       queued.forEach(({ id, cancel }, fileId) => fileOf(id, fileId) || cancel.abort()),
     stop() {
