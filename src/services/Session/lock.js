@@ -1,4 +1,4 @@
-import { pbkdf2Async } from '@noble/hashes/pbkdf2';
+import { pbkdf2 } from '@noble/hashes/pbkdf2';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { invalid } from '@warkat/rules';
@@ -7,11 +7,18 @@ import { quietly } from '../../utils/quietly';
 
 const IDLE = LOCK_MINUTES * MINUTE;
 const OFFLINE_TRIES = 5;
-// As many as a modest phone does in a second or two. The result is itself sealed by the keystore.
-const ROUNDS = 5000;
+// As many as a modest phone does in a few seconds. The result is itself sealed by the keystore.
+const [PASSES, ROUNDS] = [50, 100];
 
-const stretch = async (password, salt) =>
-  bytesToHex(await pbkdf2Async(sha256, password.normalize('NFKC'), salt, { c: ROUNDS }));
+/** In short passes, since the library's own async form never lets a tap or a frame through. */
+async function stretch(password, salt) {
+  let key = password.normalize('NFKC');
+  for (let pass = 0; pass < PASSES; pass += 1) {
+    await new Promise((resolve) => setTimeout(resolve));
+    key = pbkdf2(sha256, key, salt, { c: ROUNDS });
+  }
+  return bytesToHex(key);
+}
 
 /** Locks the app when it has lain idle, also across restarts. `password` comes with a sign-in. */
 export async function openLock({
