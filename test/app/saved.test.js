@@ -83,6 +83,33 @@ describe('with no connection', () => {
   });
 });
 
+describe('a saved letter', () => {
+  test('that changed or was answered while the phone was offline is fetched with its list', async () => {
+    const { head, letter, phone } = await savedLetter('clerk');
+    const { letters } = phone.account;
+    for (const [change, saved] of [
+      [() => head.edit(letter, { summary: 'baru' }), { summary: 'baru' }],
+      [() => head.draftLetter({ reply_to_id: letter.id }), { thread: [{ state: 'draft' }] }],
+    ]) {
+      await phone.goOffline();
+      await change();
+      await phone.goOnline();
+      await letters.fetchPage(INBOX);
+      await eventually(async () =>
+        expect(await letters.readLetter(letter.id)).toMatchObject(saved),
+      );
+    }
+  });
+
+  test('is not replaced by an older answer that comes late', async () => {
+    const { head, letter, phone } = await savedLetter('clerk');
+    const { letters } = phone.account;
+    await letters.keepLetter(await head.edit(letter, { summary: 'baru' }));
+    await letters.keepLetter(letter);
+    expect((await letters.readLetter(letter.id)).summary).toBe('baru');
+  });
+});
+
 describe('of a confidential letter', () => {
   test('the phone keeps the row and a chosen file, and reports an opening made offline', async () => {
     const { head, letter, scan, phone } = await savedLetter('head', {

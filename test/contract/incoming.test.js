@@ -157,4 +157,35 @@ onBoth((office) => {
     expect(await logStaff.list('inbox', { filter: 'disposed_to_me' })).toEqual([]);
     expect((await logStaff.counts()).open_tasks).toBe(0);
   });
+
+  test('a confidential letter does not follow its holder to another unit that has it', async () => {
+    const { admin, opsHead, logHead, logStaff, logistics, sdm } = await office();
+    const letter = await opsHead.sendLetter({
+      to: [logistics, sdm],
+      classification: 'confidential',
+    });
+    await logHead.dispose(letter, { people: [logStaff] });
+    expect(await logStaff.list('inbox')).toHaveLength(1);
+    await admin.patch(`/admin/users/${logStaff.id}`, { unit_id: sdm.id });
+    expect(await logStaff.list('inbox')).toEqual([]);
+    await deniedAccess(logStaff.open(letter));
+  });
+
+  test('no suggested recipient comes from a confidential letter', async () => {
+    const { logHead, logStaff, logStaff2 } = await office();
+    const give = async (classification, person) =>
+      logHead.dispose(await logHead.registerLetter({ classification }), { people: [person] });
+    await give('restricted', logStaff);
+    await give('confidential', logStaff2);
+    expect(await logHead.all('/recent-recipients')).toEqual([{ id: logStaff.id }]);
+  });
+
+  test('an agenda number belongs to the year in which it is given, whenever the letter came', async () => {
+    const { logClerk, travelTo } = await office({ at: '2024-12-31T16:30:00Z' });
+    const register = async (received_date) =>
+      (await logClerk.registerLetter({ received_date })).agenda_number;
+    expect(await register('2024-12-31')).toBe(1);
+    await travelTo('2024-12-31T17:30:00Z');
+    expect([await register('2024-12-31'), await register('2025-01-01')]).toEqual([1, 2]);
+  });
 });

@@ -51,6 +51,15 @@ onBoth((office) => {
     for (const id of [sent.id, randomUUID(), 'surat-1']) await deniedAccess(sdmHead.open({ id }));
   });
 
+  test("a clerk's letter is sent only while it awaits approval", async () => {
+    const { opsClerk, opsHead, logistics } = await office();
+    const draft = await opsClerk.draftLetter({ to: [logistics] });
+    await refusedAs(opsHead.approve(draft), 409, 'wrong_state');
+    const returned = await opsHead.returnLetter(await opsClerk.submit(draft), 'Perbaiki');
+    await refusedAs(opsHead.approve(returned), 409, 'wrong_state');
+    expect((await opsHead.approve(await opsClerk.submit(returned))).state).toBe('sent');
+  });
+
   test('a draft needs only its subject, and is sent only with an addressee', async () => {
     const { opsClerk, opsHead, opsStaff, logistics, sdm } = await office();
     await refused(opsClerk.draftLetter({ subject: ' ' }), { subject: 'required' });

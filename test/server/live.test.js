@@ -49,7 +49,7 @@ test('only the units that a change concerns hear of it', async () => {
 });
 
 test('only those who see a confidential letter, or have just lost sight of it, hear of it', async () => {
-  const { whoHears, opsClerk, opsHead, logHead, logStaff } = await listeningOffice();
+  const { whoHears, opsClerk, opsHead, logHead, logStaff, category } = await listeningOffice();
   const secret = { to: [logHead.unit], classification: 'confidential' };
   const letter = await opsClerk.submitLetter(secret);
   const spare = await opsClerk.draftLetter(secret);
@@ -57,6 +57,7 @@ test('only those who see a confidential letter, or have just lost sight of it, h
   expect(await whoHears(opsClerk.delete(`/letters/${spare.id}`))).toEqual(['opsClerk', 'opsHead']);
   expect(await whoHears(opsHead.approve(letter))).toEqual(['opsClerk', 'opsHead', 'logHead']);
   expect(await whoHears(logHead.read(letter))).toEqual(['opsHead', 'logHead']);
+  expect(await whoHears(opsHead.archive(letter, category))).toEqual(['opsHead']);
 
   const disposed = await logHead.dispose(letter, { people: [logStaff] });
   expect(await whoHears(disposed)).toEqual(['logHead', 'logStaff']);
