@@ -14,7 +14,7 @@ async function build(metro) {
   await (await fetch(metro + script)).arrayBuffer();
 }
 
-/** Serves one of the Expo projects under dev/ to this machine's browser, with `server` behind it. */
+/** Serves one of the Expo projects under dev/ to the local browser, with `server` behind it. */
 export async function showInBrowser(project, server) {
   console.log('Building the app; the first time takes a minute…');
   const metroPort = await getPort();

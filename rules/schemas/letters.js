@@ -49,9 +49,6 @@ export const registerSchema = object({
     .test(notBefore('letter_date', 'before_letter_date')),
 });
 
-export const letterSchemaFor = (direction) =>
-  direction === 'incoming_external' ? registerSchema : draftSchema;
-
 const comingFiles = listOf(
   object({
     id: id().required('required'),

@@ -2,7 +2,7 @@ import pg from 'pg';
 
 const { builtins } = pg.types;
 const types = new pg.TypeOverrides();
-// A date stays the string it is; pg's default would move it into this machine's time zone.
+// A date stays the string it is; pg's default would move it into the server's time zone.
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
 

@@ -20,7 +20,7 @@ export const LOST_REPLY = (pass) => pass().then(LOST_REQUEST);
 
 const overHttp = axios.getAdapter('http');
 
-export const A_PAPER_LETTER = {
+const A_PAPER_LETTER = {
   subject: 'Permohonan bantuan pengamanan',
   sender_external: 'Dinas Perhubungan',
   number: '551/2210',

@@ -6,8 +6,9 @@ import {
   textFromCursor,
   textToCursor,
 } from '../../database/paging.js';
+import { findAll } from '../../database/references.js';
 import { allOf, sql } from '../../database/sql.js';
-import { hasWords } from './records.js';
+import { hasWords } from './browse.js';
 
 export const CATEGORY = {
   kind: 'category',
@@ -16,6 +17,10 @@ export const CATEGORY = {
   select: sql`select r.* from archive_categories r`,
   logged: ['code', 'name', 'retention_years', 'active'],
 };
+
+/** Refuses a `category_id` under which nothing can be filed. */
+export const checkCategory = (db, id) =>
+  findAll(db, 'category_id', [id], sql`select id from archive_categories where active`);
 
 export function categoriesPage({ q, cursor }, { activeOnly } = {}) {
   const wanted = allOf(

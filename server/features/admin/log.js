@@ -2,14 +2,6 @@ import { jsonPage, numberCursor, pageLimit } from '../../database/paging.js';
 import { allOf, insertRow, sql } from '../../database/sql.js';
 import { signalAccounts } from '../live/signals.js';
 
-/** `{ field: { from, to } }` for the fields that differ. */
-export const differences = (fields, before, after) =>
-  Object.fromEntries(
-    fields
-      .map((name) => [name, { from: before?.[name] ?? null, to: after?.[name] ?? null }])
-      .filter(([, { from, to }]) => JSON.stringify(from) !== JSON.stringify(to)),
-  );
-
 /** Writes one entry of the admin log. The heads of `units` read it, and are shown its `flag`. */
 export function writeLog(
   { db, user, now },

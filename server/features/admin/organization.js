@@ -1,6 +1,7 @@
 import { organizationSchema, parseChanges } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
-import { differences, writeLog } from './log.js';
+import { differences } from '../../differences.js';
+import { writeLog } from './log.js';
 
 export const readOrganization = (db) =>
   db.one(sql`select letterhead, city, paper_size, number_format from organization`);

@@ -6,8 +6,9 @@
 //   check, settle         (optional) what comes before and after a change; `after` is null on removal
 import { parse, parseChanges, Refusal } from '@warkat/rules';
 import { insertRow, raw, sql, updateRow } from '../../database/sql.js';
+import { differences } from '../../differences.js';
 import { idParam } from '../../http/params.js';
-import { differences, writeLog } from './log.js';
+import { writeLog } from './log.js';
 
 const STILL_REFERRED_TO = '23503';
 
@@ -67,11 +68,3 @@ export async function removeRecord(change, type, record) {
     return { ...(await updateRecord(change, type, record, { active: false })), deleted: false };
   }
 }
-
-/** Whether each word of a search stands somewhere in `text`. */
-export const hasWords = (text, search) =>
-  search &&
-  sql`lower(${text}) like all (${search
-    .toLowerCase()
-    .split(' ')
-    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)})`;

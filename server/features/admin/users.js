@@ -9,9 +9,10 @@ import {
 import { allOf, sql, updateRow } from '../../database/sql.js';
 import { issueActivationCode } from '../accounts/activation-codes.js';
 import { endSessions } from '../accounts/sessions.js';
+import { hasWords } from './browse.js';
 import { administer } from './change.js';
 import { writeLog } from './log.js';
-import { createRecord, findRecord, hasWords, updateRecord } from './records.js';
+import { createRecord, findRecord, updateRecord } from './records.js';
 
 const isActive = (user, role) => Boolean(user?.active) && user.role === role;
 

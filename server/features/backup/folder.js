@@ -18,7 +18,7 @@ const SNAPSHOT = /^snapshot-\w{6}$/;
 const ZIP = { level: 1, chunkSize: 256 * 1024 };
 const DURABLE = { mode: OWNER_ONLY.file, flush: true };
 
-export const FILE_LIST = 'file-list.txt.gz';
+const FILE_LIST = 'file-list.txt.gz';
 export const tablePart = ({ name }) => `${name}.tsv.gz`;
 export const filesOf = (place) => path.join(place, 'files');
 

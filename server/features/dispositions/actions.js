@@ -1,7 +1,8 @@
 import { checkDispositionAction, disposeSchema, taskSchema } from '@warkat/rules';
+import { findAll } from '../../database/references.js';
 import { sql, updateRow } from '../../database/sql.js';
 import { changeLetter } from '../letters/change.js';
-import { deliver, findAll } from '../letters/store.js';
+import { deliver } from '../letters/store.js';
 import { bringBack, insertTasks, refreshProgress } from './store.js';
 
 export const disposeLetter = changeLetter('dispose', disposeSchema, async (change) => {

@@ -1,9 +1,9 @@
 // What a unit does with its own copy of a letter.
 import { archiveSchema, isConfidential, shareSchema } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
+import { checkCategory } from '../admin/categories.js';
 import { shelveTasks } from '../dispositions/store.js';
 import { changeLetter } from './change.js';
-import { findAll } from './store.js';
 
 export const markRead = changeLetter(
   (letter) => letter.unread && 'read',
@@ -25,11 +25,9 @@ const fileCopies = ({ db, user, letter }, archivedAt, categoryId) =>
     letter.dispositions.length && shelveTasks(db, letter, [user.unit_id], Boolean(archivedAt)),
   ]);
 
-const activeCategories = sql`select id from archive_categories where active`;
-
 export const archiveLetter = changeLetter('archive', archiveSchema, async (change) => {
   const { category_id, note } = change.input;
-  await findAll(change.db, 'category_id', [category_id], activeCategories);
+  await checkCategory(change.db, category_id);
   await fileCopies(change, change.now, category_id);
   return { kind: 'archived', note };
 });

@@ -2,6 +2,7 @@ import { HOUR } from '../../durations.js';
 import { access } from '../../http/access.js';
 import { sweepFiles } from '../attachments/sweep.js';
 import { approveLetter, returnLetter, submitLetter, takeLetterBack } from './approval.js';
+import { deleteDraft } from './drafts.js';
 import { archiveLetter, markRead, recordSharing, unarchiveLetter } from './filing.js';
 import {
   findDuplicates,
@@ -13,7 +14,7 @@ import {
   recheckLetters,
 } from './reading.js';
 import { dropOldRetryKeys } from './retry-keys.js';
-import { createLetter, deleteDraft, reviseLetter } from './writing.js';
+import { createLetter, reviseLetter } from './writing.js';
 
 const member = access('member');
 const reader = access('member', { readsAsUser: true });

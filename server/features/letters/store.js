@@ -1,5 +1,5 @@
 // The writes that several changes share.
-import { invalid, yearOf } from '@warkat/rules';
+import { yearOf } from '@warkat/rules';
 import { sql, updateRow } from '../../database/sql.js';
 import { takeNumbers } from './counters.js';
 
@@ -34,14 +34,4 @@ export const deliver = ({ db, letter, now, today }, unitIds, receivedDate = toda
 export async function holdersOf({ db, letter }) {
   const copies = await db.all(sql`select unit_id from copies where letter_id = ${letter.id}`);
   return copies.map((copy) => copy.unit_id);
-}
-
-/** The records with these ids, in their order. Refuses `field` unless `query` finds them all. */
-export async function findAll(db, field, ids, query) {
-  if (!ids.length) return [];
-  const found = await db.all(sql`
-    select found.* from unnest(${ids}::uuid[]) with ordinality as asked (id, place) join (${query}) found using (id)
-    order by place`);
-  if (found.length < ids.length) throw invalid({ [field]: 'unknown' });
-  return found;
 }

@@ -1,7 +1,8 @@
 import { actingHeadSchema, invalid, parse, Refusal } from '@warkat/rules';
 import { insertRow, sql } from '../../database/sql.js';
+import { differences } from '../../differences.js';
 import { idParam } from '../../http/params.js';
-import { differences, writeLog } from '../admin/log.js';
+import { writeLog } from '../admin/log.js';
 
 const namings = (user) => sql`
   select a.id, a.user_id, u.full_name, head.full_name as head_name, a.from_date, a.to_date

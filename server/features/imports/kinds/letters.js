@@ -1,12 +1,11 @@
 import { CLASSIFICATIONS, oldLetterSchemas } from '@warkat/rules';
 import { sql } from '../../../database/sql.js';
-import { findAll } from '../../letters/store.js';
+import { checkCategory } from '../../admin/categories.js';
 import { looksMonthFirst } from '../tables/dates.js';
 import { LETTER_COLUMNS } from './letter-columns.js';
 import { compareLetters, contentOf, findNumbersOnly } from './letter-matching.js';
 import { storeOldLetters } from './letter-store.js';
 
-const activeCategories = sql`select id from archive_categories where active`;
 const PARTY = { inbox: 'sender_external', outbox: 'external_addressee' };
 const OF_NUMBER_ONLY = ['agenda_number', 'letter_date', 'received_date'];
 
@@ -50,7 +49,7 @@ export const letters = {
     }),
 
   async prepare({ db, user, options }, rows) {
-    await findAll(db, 'category_id', [options.category_id].filter(Boolean), activeCategories);
+    if (options.category_id) await checkCategory(db, options.category_id);
     // An old letter may lie under a category that has since been closed.
     const stored = await db.all(sql`select id, code from archive_categories`);
     return {

@@ -1,9 +1,9 @@
 import pMap from 'p-map';
 import { foldText, userSchema } from '@warkat/rules';
+import { findAll } from '../../../database/references.js';
 import { sql } from '../../../database/sql.js';
 import { administer } from '../../admin/change.js';
 import { inviteUser } from '../../admin/users.js';
-import { findAll } from '../../letters/store.js';
 import { queueInvitations } from '../invitations.js';
 import { ACTIVE_COLUMN, code, lookUp, orDash, text, word } from '../tables/cells.js';
 import { names } from '../tables/headers.js';
