@@ -119,7 +119,12 @@ export function outcomeOf(call, id) {
   const { store, user } = call;
   const letter = store.letters.get(id);
   if (sees(user, letter)) return viewOf(call, letter);
-  const registered = letter?.unit_id === user.unit_id && isRegistered(letter);
+  const registered =
+    letter?.unit_id === user.unit_id &&
+    isRegistered(letter) &&
+    letter.events.some(
+      ({ kind, actor_id }) => actor_id === user.id && ['created', 'corrected'].includes(kind),
+    );
   return {
     id,
     receipt: true,

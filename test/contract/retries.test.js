@@ -54,6 +54,15 @@ onBoth((office) => {
     expect(await logHead.list('inbox')).toMatchObject([{ agenda_number: 1 }]);
   });
 
+  test('an old key tells nothing of a letter that has since gone out of sight', async () => {
+    const { logHead, logStaff } = await office();
+    const letter = await logHead.registerLetter();
+    const read = () => logStaff.act('read', letter, {}, { 'idempotency-key': '1' });
+    await read();
+    await logHead.edit(letter, { classification: 'confidential', number: 'R/7' });
+    expect(await read()).toEqual({ id: letter.id, receipt: true, actions: [] });
+  });
+
   test('a key is one user’s, and a refusal does not spend it', async () => {
     const { opsClerk, opsHead } = await office();
     const create = (person, subject) =>

@@ -94,11 +94,13 @@ export async function loadLetter(db, user, id, options) {
   return letter && present(user, letter);
 }
 
-/** What stands in for a letter that its user has just put out of their own sight. */
+/** Stands in for a letter that is now out of sight. Its number goes only to those who entered it. */
 export async function loadReceipt(db, user, id) {
   const registered = await db.one(sql`
     select c.agenda_number, c.received_date, l.number, l.letter_date
     from letters l join copies c on c.letter_id = l.id and c.unit_id = l.unit_id
-    where l.id = ${id} and l.unit_id = ${user.unit_id} and l.direction = 'incoming_external'`);
+    where l.id = ${id} and l.unit_id = ${user.unit_id} and l.direction = 'incoming_external'
+      and ${user.id} = any(array(
+        select actor_id from letter_events where letter_id = l.id and kind in ('created', 'corrected')))`);
   return { id, receipt: true, ...registered, actions: [] };
 }
