@@ -49,6 +49,8 @@ export async function readFileTexts(app, { textReader }) {
   }
 
   async function work({ id, data: { sha256, tries } }) {
+    // A new process, so that memory left by another file cannot fail this one again.
+    if (tries) textReader.stop();
     const start = Date.now();
     const err = await readTurn(sha256).catch((error) => error);
     await boss.deleteJob(QUEUE, id);
