@@ -9,10 +9,10 @@ import {
 import { sql } from '../../database/sql.js';
 import { MINUTE } from '../../durations.js';
 import { asDownload } from '../../http/download.js';
+import { onThreads } from '../../worker-pool.js';
 import { readOrganization } from '../admin/organization.js';
 import { agendaBook } from '../books/entries.js';
 import { fileRoute, sendBook } from '../books/send.js';
-import { onThreads } from '../books/threads.js';
 import { bookName } from '../books/words.js';
 import { letterId, withLetter } from '../letters/change.js';
 import { recordEvents } from '../letters/events.js';

@@ -3,7 +3,7 @@ import { importSchema, LIMITS, parse, Refusal, writesLetters } from '@warkat/rul
 import { MINUTE, SECOND } from '../../durations.js';
 import { access } from '../../http/access.js';
 import { readUpload } from '../../http/bodies.js';
-import { onThreads } from '../books/threads.js';
+import { onThreads } from '../../worker-pool.js';
 import { deliverInvitations, mailQueuedInvitations } from './invitations.js';
 
 const LONGEST_IMPORT = 15 * MINUTE;
