@@ -1,9 +1,8 @@
 import { degrees, PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 
 const COURTESIES = [
-  'Sehubungan dengan hal tersebut, kami mohon kesediaan Bapak/Ibu untuk menunjuk pejabat yang dapat kami hubungi, sehingga waktu, tempat dan kelengkapannya dapat dibicarakan lebih lanjut.',
+  'Untuk itu kami mohon kesediaan Bapak/Ibu untuk menunjuk pejabat yang dapat kami hubungi, sehingga waktu, tempat dan kelengkapannya dapat dibicarakan lebih lanjut.',
   'Berkas pendukung akan kami sampaikan bila diperlukan. Jawaban dapat dikirim ke sekretariat kami pada hari kerja, pukul 08.00 sampai 15.00, dengan menyebutkan nomor surat ini.',
-  'Demikian surat ini kami sampaikan. Atas perhatian dan kerja sama Bapak/Ibu, kami ucapkan terima kasih.',
 ];
 
 /** A one-page PDF that looks like a letter laid a little askew on a scanner. */
@@ -28,12 +27,14 @@ export async function drawScan({ sender, number, subject, text }) {
   page.drawRectangle({ ...page.getSize(), color: rgb(0.98, 0.97, 0.94) });
   write(sender.toUpperCase(), 760, { font: bold, size: 15 });
   page.drawLine({ start: { x: 70, y: 745 }, end: { x: 525, y: 748 }, thickness: 1.5 });
+  const [opening, ...closing] = text.split('\n\n');
   const paragraphs = [
     `Nomor: ${number}\nLampiran: -\nPerihal: ${subject}`,
     'Yth. Kepala Kepolisian Daerah\ndi tempat',
     'Dengan hormat,',
-    text,
+    opening,
     ...COURTESIES,
+    ...closing,
   ];
   write(paragraphs.join('\n \n'), 715);
   write('Hormat kami,', 190, { x: 380 });

@@ -9,6 +9,7 @@ import { IconButton } from './Button';
 import { MovingView } from './MovingView';
 import { Overlay } from './OverlayHost';
 import { COLUMN } from './Page';
+import { OfflineReason } from './PageBody';
 import { SecondTapShield } from './SecondTapShield';
 import { Words } from './Words';
 
@@ -81,9 +82,16 @@ function revealField(scroller, room) {
 
 /**
  * What a sheet holds. `top` and `actions` stay in view. With something `typed`, closing asks first,
- * and `loss` picks the text that says what is at stake.
+ * and `loss` picks the text that says what is at stake. One that `needsServer` says so offline.
  */
-export function SheetBody({ top, actions, typed = false, loss = 'message', children }) {
+export function SheetBody({
+  top,
+  actions,
+  needsServer,
+  typed = false,
+  loss = 'message',
+  children,
+}) {
   const scroller = useRef(null);
   const sheetTyped = useContext(TypedContext);
   useEffect(() => {
@@ -103,7 +111,12 @@ export function SheetBody({ top, actions, typed = false, loss = 'message', child
       >
         {children}
       </ScrollView>
-      {actions && <View className="gap-2 px-[18px] pb-4 pt-2">{actions}</View>}
+      {actions && (
+        <View className="gap-2 px-[18px] pb-4 pt-2">
+          {needsServer && <OfflineReason />}
+          {actions}
+        </View>
+      )}
     </>
   );
 }

@@ -8,9 +8,9 @@ export function useDiscardQuestion() {
   const confirm = useConfirm();
   return (what = 'message') =>
     confirm({
-      title: t('discard.title'),
+      title: t('discard.title', { context: what }),
       message: t(`discard.${what}`),
-      action: t('discard.action'),
+      action: t('discard.action', { context: what }),
       danger: true,
     });
 }

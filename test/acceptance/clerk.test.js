@@ -242,6 +242,7 @@ test('the category used last comes first, and a fruitless search goes on in Arch
   await clerk.tap('Back');
 
   await clerk.type(/^Search number/, 'undangan rapat');
+  await clerk.sees(/^Try other words/);
   await clerk.tap('Look in Archive');
   await expect(clerk.field('Search the archive')).toHaveValue('undangan rapat');
   await clerk.sees(/^Found in the subject/);

@@ -39,6 +39,9 @@ test("a head's morning: approve, return, dispose and follow up, while a colleagu
   // The sheet's own button rises under the second tap.
   await staff.button('Mark done').dblclick({ delay: 100 });
   await staff.type('Report', 'Dua belas kendaraan siap');
+  await staff.context.setOffline(true);
+  await expect(staff.control('dialog', 'Mark done')).toContainText('need a connection');
+  await staff.goOnline();
   await staff.tap('Mark done');
   await head.sees('Dua belas kendaraan siap');
 

@@ -28,6 +28,7 @@ function CountersForm({ unit, counters, onClose }) {
   });
   return (
     <SheetBody
+      needsServer
       actions={
         <Button label={t('common.save')} disabled={!form.dirty} needsServer onPress={form.submit} />
       }

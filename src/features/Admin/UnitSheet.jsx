@@ -23,6 +23,7 @@ export const UnitSheet = sheetOf(
     const parents = units.filter(({ id }) => !unit?.branch.includes(id));
     return (
       <SheetBody
+        needsServer
         typed={form.dirty}
         actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
       >

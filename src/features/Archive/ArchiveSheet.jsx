@@ -34,6 +34,7 @@ export const ArchiveSheet = sheetOf('archive.sheet', function ArchiveForm({ onSu
   if (!recent) return null;
   return (
     <CategoryChoice
+      needsServer
       chosenId={form.values.category_id}
       recent={recent}
       onChoose={choose}

@@ -12,6 +12,7 @@ const noteSheet = (action, schema, optional) =>
     const form = useForm({ schema, initialValues: { note: '' }, onSubmit });
     return (
       <SheetBody
+        needsServer
         typed={form.dirty}
         actions={<Button label={t(`notes.${action}.action`)} needsServer onPress={form.submit} />}
       >

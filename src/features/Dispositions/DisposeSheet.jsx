@@ -54,6 +54,7 @@ export const DisposeSheet = sheetOf('actions.dispose', function DisposeForm({ on
   const form = useForm({ schema: disposeSchema, initialValues: BLANK, toInput, onSubmit });
   return (
     <SheetBody
+      needsServer
       typed={Boolean(form.values.own_words)}
       actions={<Button label={t('dispose.send')} needsServer onPress={form.submit} />}
     >

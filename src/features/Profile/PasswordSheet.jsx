@@ -21,7 +21,10 @@ export const PasswordSheet = sheetOf('profile.password', function PasswordForm({
     },
   });
   return (
-    <SheetBody actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}>
+    <SheetBody
+      needsServer
+      actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
+    >
       <PasswordField form={form} name="current_password" next="password" />
       <PasswordField form={form} name="password" isNew />
     </SheetBody>

@@ -25,6 +25,7 @@ const CategorySheet = sheetOf(
     });
     return (
       <SheetBody
+        needsServer
         typed={form.dirty}
         actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
       >

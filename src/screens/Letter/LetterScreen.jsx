@@ -38,9 +38,11 @@ export function LetterScreen({ route, navigation }) {
   const next = () =>
     navigation.replace('Letter', { id: following[0], following: following.slice(1) });
   const buttons = buttonsOf(letter).filter((action) => action !== 'read' || !markingRead);
+  // A letter just registered is for the head to see, so its clerk is not urged to archive it.
+  const quiet = offersNext || (justRegistered && !buttons.includes('dispose'));
   const actions = (offersNext || buttons.length > 0) && (
     <>
-      <LetterButtons actions={buttons} run={run} quiet={offersNext} />
+      <LetterButtons actions={buttons} run={run} quiet={quiet} />
       {offersNext && (
         <Button label={t('letter.next')} icon="arrow-forward" className="grow-[8]" onPress={next} />
       )}
