@@ -3,7 +3,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from '../../../database/sql.js';
 import { bookDay, bookNumber, copiesWithLetters, inBooks, party } from '../../books/entries.js';
-import { asUser, visible } from '../../letters/visibility.js';
+import { asUser, ownCopy, visible } from '../../letters/visibility.js';
 
 const boxColumn = sql`case when c.incoming then 'inbox' else 'outbox' end as box`;
 
@@ -37,9 +37,9 @@ export async function compareLetters({ db, user }, letters) {
       where ${inBooks} and c.letter_date = any(${days}::date[]) and ${visible}`),
     // The key still finds an imported letter that has since been corrected.
     db.once(sql`
-      select split_part(l.import_key, ' ', 1) as key from ${asUser(user)}, ${copiesWithLetters}
-      where ${inBooks} and c.agenda_year is null and l.import_key is not null
-        and (l.created_by = me.id or ${visible})`),
+      select split_part(l.import_key, ' ', 1) as key from ${asUser(user)}, letters l
+      where l.unit_id = me.unit_id and l.import_key is not null
+        and (l.created_by = me.id or (select true from (${ownCopy(sql`l.id`)}) c))`),
   ]);
   const held = new Set([...keysOf(alike), ...imported.map(({ key }) => key)]);
 

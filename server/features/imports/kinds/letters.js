@@ -9,6 +9,11 @@ import { storeOldLetters } from './letter-store.js';
 const PARTY = { inbox: 'sender_external', outbox: 'external_addressee' };
 const OF_NUMBER_ONLY = ['agenda_number', 'letter_date', 'received_date'];
 
+function isNumberOnly(values) {
+  const filled = Object.keys(values).filter((field) => values[field]);
+  return filled.length === 2 && filled.every((field) => OF_NUMBER_ONLY.includes(field));
+}
+
 /** One workbook often holds both books, each on a sheet of that name. */
 function boxOf({ name }, options) {
   const [incoming, outgoing] = [/masuk/i, /keluar/i].map((pattern) => pattern.test(name));
@@ -57,7 +62,7 @@ export const letters = {
       monthFirst: looksMonthFirst(
         rows.flatMap(({ values }) => [values.letter_date, values.received_date]),
       ),
-      inBook: await findNumbersOnly(db, user),
+      inBook: rows.some(({ values }) => isNumberOnly(values)) && (await findNumbersOnly(db, user)),
     };
   },
 
@@ -75,13 +80,7 @@ export const letters = {
 
   /** A clerk's own export shows a confidential letter as its agenda number and date alone. */
   prejudge(letter, values, { inBook }) {
-    const filled = Object.keys(values).filter((field) => values[field]);
-    if (
-      filled.length !== 2 ||
-      !letter.agenda_number ||
-      !filled.every((field) => OF_NUMBER_ONLY.includes(field))
-    )
-      return null;
+    if (!letter.agenda_number || !isNumberOnly(values)) return null;
     return inBook(letter) ? { standing: 'already' } : { faults: { row: 'number_only' } };
   },
 
