@@ -29,7 +29,7 @@ export async function drawScan({ sender, number, subject, text }) {
   page.drawLine({ start: { x: 70, y: 745 }, end: { x: 525, y: 748 }, thickness: 1.5 });
   const [opening, ...closing] = text.split('\n\n');
   const paragraphs = [
-    `Nomor: ${number}\nLampiran: -\nPerihal: ${subject}`,
+    `Nomor: ${number}\nPerihal: ${subject}`,
     'Yth. Kepala Kepolisian Daerah\ndi tempat',
     'Dengan hormat,',
     opening,

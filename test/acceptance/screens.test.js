@@ -255,11 +255,8 @@ test("an admin's screens", async ({ office, phoneOf }) => {
   await phone.visit(phone.open('Agus Setiawan'), 'user', users.inviteAgainHint, () =>
     phone.open(users.inviteAgain),
   );
-  await phone.visit(
-    phone.tap(users.inviteAgain),
-    'invitation',
-    texts.invitation.shown,
-    phone.close,
+  await phone.visit(phone.tap(users.inviteAgain), 'invitation', texts.invitation.shown, () =>
+    phone.tap(texts.common.done),
   );
   await phone.back();
   await phone.tap(texts.import.open);
