@@ -43,7 +43,7 @@ export function PictureView({ file }) {
   return (
     <>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, drag)}>
-        <View className="flex-1 overflow-hidden p-2" collapsable={false}>
+        <View className="flex-1 overflow-hidden bg-on-ink p-2" collapsable={false}>
           <Animated.View style={[FILL, placed]}>
             {uri && (
               <Image
