@@ -13,6 +13,7 @@ export function watchReach({ device, probe, onChange }) {
   let probing = false;
   let stopped = false;
   let answers = 0;
+  let secondLook;
 
   function settle(reached) {
     if (reached) again.succeeded();
@@ -29,7 +30,13 @@ export function watchReach({ device, probe, onChange }) {
     if (answers === before) settle(false);
   }
 
-  const unsubscribe = device.onConnectionChange((connected) => connected === online || check());
+  const unsubscribe = device.onConnectionChange((connected) => {
+    const look = () => connected === online || check();
+    look();
+    // An answer that was already on its way makes a line that has just dropped seem alive.
+    clearTimeout(secondLook);
+    if (!connected) secondLook = setTimeout(look, SECOND);
+  });
 
   return {
     isOnline: () => online,
@@ -41,6 +48,7 @@ export function watchReach({ device, probe, onChange }) {
     stop() {
       stopped = true;
       again.stop();
+      clearTimeout(secondLook);
       unsubscribe();
     },
   };
