@@ -14,23 +14,36 @@ import * as scans from '../support/scanner-pdfs.js';
 const { inkByQuarter, SCANNED_INK } = scans;
 const eventually = (read) => expect.poll(read, { timeout: 30_000 });
 
-let browser;
-let harness;
+let browser, context, site;
 
 beforeAll(async () => {
   buildViewerPage();
   const entryPoints = [`${import.meta.dirname}/viewer-harness.jsx`];
-  [harness] = buildSync({ entryPoints, bundle: true, write: false, jsx: 'automatic' }).outputFiles;
+  const [harness] = buildSync({
+    entryPoints,
+    bundle: true,
+    write: false,
+    jsx: 'automatic',
+  }).outputFiles;
+  const page =
+    '<div style="position: fixed; inset: 0; display: flex"></div><script src="harness.js"></script>';
+  site = createServer(({ url }, response) =>
+    response.end(url.endsWith('.js') ? harness.contents : page),
+  );
+  await once(site.listen(0, '127.0.0.1'), 'listening');
   browser = await chromium.launch(chromiumOptions());
+  context = await browser.newContext({
+    viewport: { width: 390, height: 780 },
+    deviceScaleFactor: 2,
+    hasTouch: true,
+  });
 });
-afterAll(() => browser?.close());
+afterAll(() => browser?.close().then(() => site.close()));
 
 async function view(pdf, props) {
-  const viewport = { width: 390, height: 780 };
-  const page = await browser.newPage({ viewport, deviceScaleFactor: 2, hasTouch: true });
+  const page = await context.newPage();
   onTestFinished(() => page.close());
-  await page.setContent('<div style="position: fixed; inset: 0; display: flex"></div>');
-  await page.addScriptTag({ content: harness.text });
+  await page.goto(`http://127.0.0.1:${site.address().port}/`);
   const frame = page.frameLocator('iframe');
   const show = (changes) => page.evaluate((given) => window.show(given), changes);
   const open = (bytes) => show({ base64: Buffer.from(bytes).toString('base64'), ...props });
