@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
@@ -12,9 +13,9 @@ export const TINTS = {
   info: 'bg-info-tint',
 };
 
-export function Icon({ name, tone = 'strong', size = 22 }) {
+export const Icon = memo(function Icon({ name, tone = 'strong', size = 22 }) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette().colors[tone]} />;
-}
+});
 
 export function IconTile({ name, tone = 'accent' }) {
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 const LOOKS = {
@@ -29,6 +30,11 @@ const TONES = {
 };
 
 /** All text goes through here, since on a phone text styles do not pass down from a View. */
-export function Words({ look = 'body', tone = 'strong', className = '', ...props }) {
+export const Words = memo(function Words({
+  look = 'body',
+  tone = 'strong',
+  className = '',
+  ...props
+}) {
   return <Text className={`${LOOKS[look]} ${TONES[tone]} ${className}`} {...props} />;
-}
+});
