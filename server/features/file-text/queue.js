@@ -17,8 +17,12 @@ async function openQueue({ database, log }) {
     maintenanceIntervalSeconds: 20,
   });
   boss.on('error', (err) => log.error({ err }, 'queue_failed'));
-  await boss.start();
-  await boss.createQueue(QUEUE, { retryLimit: 100, expireInSeconds: TURN_LIMIT / SECOND + 20 });
+  // Servers that start together take turns, since the library's own set-up can deadlock.
+  await database.withClient(async (client) => {
+    await client.query('select pg_advisory_lock(hashtext($1))', [QUEUE]);
+    await boss.start();
+    await boss.createQueue(QUEUE, { retryLimit: 100, expireInSeconds: TURN_LIMIT / SECOND + 20 });
+  });
   return boss;
 }
 
