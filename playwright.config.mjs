@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/support/chromium.js';
 
@@ -7,7 +6,8 @@ export default defineConfig({
   globalSetup: ['./test/support/template-database.js', './test/support/web-build.js'],
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(3, availableParallelism()),
+  // The offline tests wait on timers, so three keep two cores busy.
+  workers: 3,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
