@@ -8,10 +8,15 @@ import { LOGINS } from './sample/people.js';
 
 /** Metro builds at the first request. That wait is better spent here than before a blank page. */
 async function build(metro) {
-  const page = await fetch(metro).catch(() => null);
-  if (!page) return sleep(300).then(() => build(metro));
-  const script = /<script src="([^"]+)"/.exec(await page.text())[1];
-  await (await fetch(metro + script)).arrayBuffer();
+  try {
+    const script = /<script src="([^"]+)"/.exec(await (await fetch(metro)).text())[1];
+    await (await fetch(metro + script)).arrayBuffer();
+  } catch (error) {
+    // A failure of the connection has a cause: Metro is starting, still building, or being stopped.
+    if (!error.cause) throw error;
+    await sleep(300);
+    await build(metro);
+  }
 }
 
 /** Serves one of the Expo projects under dev/ to the local browser, with `server` behind it. */
