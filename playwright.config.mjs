@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/support/chromium.js';
 
@@ -6,8 +7,7 @@ export default defineConfig({
   globalSetup: ['./test/support/template-database.js', './test/support/web-build.js'],
   fullyParallel: true,
   forbidOnly: true,
-  // The offline tests wait on timers, so three keep two cores busy.
-  workers: 3,
+  workers: Math.min(3, availableParallelism()),
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -32,7 +32,13 @@ export class Phone {
 
   async menu(button, item) {
     await this.tap(button);
-    await this.control('menuitem', item).click();
+    const choice = this.control('menuitem', item);
+    await choice.waitFor();
+    // On a busy machine a menu that is still unfolding looks at rest, and then moves under the tap.
+    await expect(async () => {
+      if (await choice.count()) await choice.click({ timeout: 5000 });
+      await expect(choice).toHaveCount(0, { timeout: 2000 });
+    }).toPass({ timeout: 20_000 });
   }
 
   async pickDate(button, day) {
