@@ -1,5 +1,6 @@
 export * from './actions.js';
 export * from './dates.js';
+export * from './durations.js';
 export * from './errors.js';
 export * from './files.js';
 export * from './invitation.js';

@@ -1,8 +1,11 @@
 // Passwords are kept as typed, and guesses are not counted: no real account lives here.
 import {
   activateSchema,
+  DAY,
   invalid,
+  later,
   LIMITS,
+  MINUTE,
   parse,
   passwordChangeSchema,
   profileSchema,
@@ -13,7 +16,6 @@ import {
 } from '@warkat/rules';
 import { namingOf, signedIn } from './access.js';
 import { pick, sortedBy, wholeList } from './answers.js';
-import { DAY, later, MINUTE } from './store.js';
 
 export function describeUser(store, user) {
   const { name = null, code = null } = store.units.get(user.unit_id) ?? {};

@@ -1,7 +1,9 @@
 import {
   browseSchema,
   categorySchema,
+  DAY,
   invalid,
+  later,
   LIMITS,
   parse,
   parseChanges,
@@ -12,7 +14,7 @@ import {
 import { admin } from './access.js';
 import { describeUser, endSessions } from './accounts.js';
 import { risingPage, sortedBy, wholeList } from './answers.js';
-import { DAY, later, newId } from './store.js';
+import { newId } from './store.js';
 
 function checkUnit({ store }, before, { parent_id }) {
   if (parent_id) store.units.named('parent_id', [parent_id]);

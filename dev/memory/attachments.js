@@ -1,6 +1,7 @@
 import {
   attachmentType,
   checkAction,
+  DAY,
   invalid,
   isRegistered,
   LIMITS,
@@ -11,7 +12,7 @@ import {
 } from '@warkat/rules';
 import { member } from './access.js';
 import { atomically, onLetter, record, revise } from './change.js';
-import { DAY, newId } from './store.js';
+import { newId } from './store.js';
 import { showFile, viewOf } from './view.js';
 import { sees } from './visibility.js';
 

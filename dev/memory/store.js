@@ -1,8 +1,5 @@
 import { invalid } from '@warkat/rules';
 
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
-export const later = (instant, milliseconds) => new Date(instant.getTime() + milliseconds);
 export const newId = () => crypto.randomUUID();
 
 /** Records by id, in the order of their making. */

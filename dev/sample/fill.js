@@ -1,10 +1,9 @@
 // Fills an empty server, real or in memory, through the calls that the app itself makes.
-import { addDays, dayAt } from '@warkat/rules';
+import { addDays, dayAt, MINUTE } from '@warkat/rules';
 import { ADMIN, CATEGORIES, PASSWORD, UNITS, USERS } from './people.js';
 import { drawScan } from './scans.js';
 import { STORIES } from './stories.js';
 
-const MINUTE = 60_000;
 const textAbout = (subject) =>
   `Sehubungan dengan ${subject[0].toLowerCase()}${subject.slice(1)}, bersama ini kami sampaikan rinciannya sebagaimana terlampir.\n\nMohon tanggapan paling lambat lima hari kerja setelah surat ini diterima. Demikian untuk menjadi maklum.`;
 

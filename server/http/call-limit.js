@@ -1,5 +1,5 @@
+import { later, MINUTE, SECOND } from '@warkat/rules';
 import { sql } from '../database/sql.js';
-import { later, MINUTE, SECOND } from '../durations.js';
 
 /**
  * Holds each user to so many calls a minute over all server processes. A process adds its share to

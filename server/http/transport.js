@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import proxyAddress from '@fastify/proxy-addr';
-import { Refusal } from '@warkat/rules';
-import { SECOND } from '../durations.js';
+import { Refusal, SECOND } from '@warkat/rules';
 
 const HEADERS = {
   'strict-transport-security': 'max-age=31536000',

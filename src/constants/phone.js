@@ -1,9 +1,6 @@
-const MB = 1024 * 1024;
+import { SECOND } from '@warkat/rules';
 
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+const MB = 1024 * 1024;
 
 /** A call with no answer, or a transfer that does not move, is given up after this long. */
 export const PATIENCE = 20 * SECOND;

@@ -1,5 +1,6 @@
+import { MINUTE, SECOND } from '@warkat/rules';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { MINUTE, PATIENCE, SECOND } from '../../src/constants/phone.js';
+import { PATIENCE } from '../../src/constants/phone.js';
 import { readAddress } from '../../src/services/Http/address.js';
 import { createClient } from '../../src/services/Http/client.js';
 import { somePdf } from '../support/files.js';

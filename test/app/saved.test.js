@@ -1,5 +1,5 @@
+import { DAY } from '@warkat/rules';
 import { describe, expect, test } from 'vitest';
-import { DAY } from '../../src/constants/phone.js';
 import { somePdf } from '../support/files.js';
 import { eventually, until } from '../support/headless-phone.js';
 import { phoneOffice, turnClock } from '../support/phone-office.js';

@@ -1,5 +1,6 @@
+import { DAY, MINUTE } from '@warkat/rules';
 import { describe, expect, test } from 'vitest';
-import { DAY, LOCK_MINUTES, MINUTE } from '../../src/constants/phone.js';
+import { LOCK_MINUTES } from '../../src/constants/phone.js';
 import { somePdf } from '../support/files.js';
 import { LOST_REPLY, LOST_REQUEST, until } from '../support/headless-phone.js';
 import { phoneOffice, turnClock } from '../support/phone-office.js';

@@ -1,7 +1,7 @@
 // What the app asks of a slow line. Time is faked throughout, so the in-memory stand-in answers.
 import { EventEmitter } from 'node:events';
+import { HOUR, MINUTE, SECOND } from '@warkat/rules';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { HOUR, MINUTE, SECOND } from '../../src/constants/phone.js';
 import { memoryOffice } from '../support/backends.js';
 import { somePdf } from '../support/files.js';
 import { HeadlessPhone, LOST_REQUEST } from '../support/headless-phone.js';

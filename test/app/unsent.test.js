@@ -1,5 +1,5 @@
+import { DAY, HOUR } from '@warkat/rules';
 import { describe, expect, test } from 'vitest';
-import { DAY, HOUR } from '../../src/constants/phone.js';
 import { isWaiting } from '../../src/services/Unsent/entry.js';
 import { somePdf } from '../support/files.js';
 import { LOST_REPLY, LOST_REQUEST, never, until } from '../support/headless-phone.js';

@@ -1,6 +1,6 @@
+import { DAY, MINUTE } from '@warkat/rules';
 import { expect, test } from 'vitest';
 import { sql } from '../../server/database/sql.js';
-import { DAY, MINUTE } from '../../server/durations.js';
 import { office } from '../support/office.js';
 import { outcomes, refused, times } from '../support/outcomes.js';
 import { PASSWORD } from '../support/staff.js';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { MINUTE } from '@warkat/rules';
 import { expect, test } from 'vitest';
-import { MINUTE } from '../../server/durations.js';
 import { anotherServer, officeOfToday } from '../support/network.js';
 import { office } from '../support/office.js';
 import { outcomes, refused, soon, times } from '../support/outcomes.js';

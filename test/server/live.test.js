@@ -1,6 +1,6 @@
+import { MINUTE } from '@warkat/rules';
 import { expect, test } from 'vitest';
 import { updateRow } from '../../server/database/sql.js';
-import { MINUTE } from '../../server/durations.js';
 import { signalAccounts } from '../../server/features/live/signals.js';
 import { cutConnections } from '../support/database.js';
 import { anotherServer, listen, liveSocket, officeOfToday } from '../support/network.js';

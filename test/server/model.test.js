@@ -1,7 +1,7 @@
 // Random office days on the server and the in-memory stand-in at once. For more of them:
 //   SEED=7 MODEL_DAYS=40 npx vitest run test/server/model.test.js
+import { MINUTE } from '@warkat/rules';
 import { expect, onTestFailed, test } from 'vitest';
-import { MINUTE } from '../../server/durations.js';
 import { evening, morning, openOffice, overtime, play, unproven } from '../support/model/days.js';
 import { checkBooks, checkForms } from '../support/model/papers.js';
 

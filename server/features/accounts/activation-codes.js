@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { LIMITS } from '@warkat/rules';
+import { DAY, later, LIMITS } from '@warkat/rules';
 import { updateRow } from '../../database/sql.js';
-import { DAY, later } from '../../durations.js';
 import { forgetFailures } from './guessing.js';
 import { digest, endSessions } from './sessions.js';
 

@@ -1,6 +1,5 @@
-import { Refusal } from '@warkat/rules';
+import { later, MINUTE, Refusal } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
-import { later, MINUTE } from '../../durations.js';
 import { digest } from './sessions.js';
 
 const ACCOUNT_FAILURES = 5;

@@ -1,7 +1,6 @@
-import { parse, profileSchema, refreshSchema } from '@warkat/rules';
+import { MINUTE, parse, profileSchema, refreshSchema } from '@warkat/rules';
 import { onePage } from '../../database/paging.js';
 import { updateRow } from '../../database/sql.js';
-import { MINUTE } from '../../durations.js';
 import { access } from '../../http/access.js';
 import { idParam } from '../../http/params.js';
 import { activate, changePassword, confirmPassword, signIn } from './credentials.js';

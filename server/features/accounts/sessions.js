@@ -1,7 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { LIMITS, Refusal } from '@warkat/rules';
+import { DAY, later, LIMITS, MINUTE, Refusal } from '@warkat/rules';
 import { insertRow, sql } from '../../database/sql.js';
-import { DAY, later, MINUTE } from '../../durations.js';
 
 const ACCESS_LIFE = 15 * MINUTE;
 

@@ -1,6 +1,5 @@
 import nodemailer from 'nodemailer';
-import { invitationMail } from '@warkat/rules';
-import { SECOND } from '../../durations.js';
+import { invitationMail, SECOND } from '@warkat/rules';
 
 // Short enough that the admin hears of a dead mail server before the app gives up on the call.
 const PATIENCE = 5 * SECOND;

@@ -1,7 +1,6 @@
 import parseRange from 'range-parser';
-import { openingSchema, parse, Refusal } from '@warkat/rules';
+import { later, openingSchema, parse, Refusal, SECOND } from '@warkat/rules';
 import { jsonRow, sql } from '../../database/sql.js';
-import { later, SECOND } from '../../durations.js';
 import { readAsUser } from '../../http/access.js';
 import { asDownload } from '../../http/download.js';
 import { idParam } from '../../http/params.js';

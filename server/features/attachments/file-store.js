@@ -1,8 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { SNIFF_BYTES } from '@warkat/rules';
-import { HOUR } from '../../durations.js';
+import { HOUR, SNIFF_BYTES } from '@warkat/rules';
 
 export const OWNER_ONLY = { folder: 0o700, file: 0o600 };
 

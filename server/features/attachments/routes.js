@@ -1,5 +1,4 @@
-import { Refusal } from '@warkat/rules';
-import { MINUTE } from '../../durations.js';
+import { MINUTE, Refusal } from '@warkat/rules';
 import { access } from '../../http/access.js';
 import { idParam } from '../../http/params.js';
 import { changeLetter } from '../letters/change.js';

@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import {
   attachmentType,
   checkAction,
+  DAY,
   invalid,
   isRegistered,
+  later,
   parse,
   Refusal,
   uploadSchema,
   writesLetters,
 } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
-import { DAY, later } from '../../durations.js';
 import { readUpload } from '../../http/bodies.js';
 import { letterId, withLetter } from '../letters/change.js';
 import { recordEvents } from '../letters/events.js';

@@ -1,5 +1,5 @@
 import pMap from 'p-map';
-import { SECOND } from '../../durations.js';
+import { SECOND } from '@warkat/rules';
 
 /** Maps `items` through `work`, and tells the operator how far a long run has come. */
 export async function withProgress(title, items, work, concurrency = 1) {

@@ -1,7 +1,7 @@
 // Which files are owed a reading stands in `files`, and so in every backup. The queue only hands
 // each of them to one server at a time, and takes it back from a server that has died.
 import PgBoss from 'pg-boss';
-import { later, SECOND } from '../../durations.js';
+import { later, SECOND } from '@warkat/rules';
 import { TURN_LIMIT } from './reader.js';
 import { fileIfOwed, filesOwed, giveUpOn, saveTurn } from './store.js';
 

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
-import { SECOND } from '../../durations.js';
+import { SECOND } from '@warkat/rules';
 
 export const TURN_LIMIT = 100 * SECOND;
 

@@ -3,11 +3,11 @@ import {
   checkAction,
   isConfidential,
   isRegistered,
+  MINUTE,
   parse,
   Refusal,
 } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
-import { MINUTE } from '../../durations.js';
 import { asDownload } from '../../http/download.js';
 import { onThreads } from '../../worker-pool.js';
 import { readOrganization } from '../admin/organization.js';

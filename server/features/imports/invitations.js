@@ -1,8 +1,8 @@
 // Thousands of invitations cannot be mailed while an admin waits. Those that are left stay in a
 // queue, which holds no code: each gets a new one when its turn comes.
 import pMap from 'p-map';
+import { later, MINUTE, SECOND } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
-import { later, MINUTE, SECOND } from '../../durations.js';
 import { codeDigest, issueActivationCode } from '../accounts/activation-codes.js';
 import { deliverInvitation } from '../admin/mailer.js';
 

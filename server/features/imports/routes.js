@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { importSchema, LIMITS, parse, Refusal, writesLetters } from '@warkat/rules';
-import { MINUTE, SECOND } from '../../durations.js';
+import { importSchema, LIMITS, MINUTE, parse, Refusal, SECOND, writesLetters } from '@warkat/rules';
 import { access } from '../../http/access.js';
 import { readUpload } from '../../http/bodies.js';
 import { onThreads } from '../../worker-pool.js';

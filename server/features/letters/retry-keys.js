@@ -1,6 +1,5 @@
-import { invalid, isId, LIMITS, Refusal } from '@warkat/rules';
+import { DAY, invalid, isId, later, LIMITS, Refusal } from '@warkat/rules';
 import { sql } from '../../database/sql.js';
-import { DAY, later } from '../../durations.js';
 
 const KEPT = 90 * DAY;
 

@@ -1,4 +1,4 @@
-import { HOUR } from '../../durations.js';
+import { HOUR } from '@warkat/rules';
 import { access } from '../../http/access.js';
 import { sweepFiles } from '../attachments/sweep.js';
 import { approveLetter, returnLetter, submitLetter, takeLetterBack } from './approval.js';

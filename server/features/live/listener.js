@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '../../durations.js';
+import { SECOND } from '@warkat/rules';
 import { CHANNEL } from './signals.js';
 
 /** Hears signals until the returned function is called. `onGap` follows each lost connection. */

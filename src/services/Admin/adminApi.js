@@ -1,4 +1,4 @@
-import { MINUTE } from '../../constants/phone';
+import { MINUTE } from '@warkat/rules';
 import { api, pagedList, wholeList } from '../api';
 
 const reads = (url) => ({

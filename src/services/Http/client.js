@@ -1,6 +1,7 @@
 // The app's one way to its server.
 import axios from 'axios';
-import { PATIENCE, SECOND } from '../../constants/phone';
+import { SECOND } from '@warkat/rules';
+import { PATIENCE } from '../../constants/phone';
 import { withDeadline } from './deadline';
 
 const isRecord = (data) => typeof data === 'object' && data !== null;

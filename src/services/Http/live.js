@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client';
-import { SECOND } from '../../constants/phone';
+import { SECOND } from '@warkat/rules';
 import { backoff } from '../../utils/backoff';
 
 const LONGEST_WAIT = 30 * SECOND;

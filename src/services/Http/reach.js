@@ -1,4 +1,4 @@
-import { SECOND } from '../../constants/phone';
+import { SECOND } from '@warkat/rules';
 import { backoff } from '../../utils/backoff';
 import { quietly } from '../../utils/quietly';
 

@@ -1,4 +1,4 @@
-import { DAY } from '../../constants/phone';
+import { DAY } from '@warkat/rules';
 import { isRefusal } from './failure';
 
 /**

@@ -1,5 +1,6 @@
 // All that exists while one user is signed in, wired together.
-import { DAY, SAVED_DAYS } from '../../constants/phone';
+import { DAY } from '@warkat/rules';
+import { SAVED_DAYS } from '../../constants/phone';
 import { downloadsChanged } from '../../features/Saved/downloadsSlice';
 import { lockChanged, reachChanged, userChanged } from '../../features/Session/sessionSlice';
 import { entriesChanged, secondDraftMade, uploadMoved } from '../../features/Unsent/unsentSlice';

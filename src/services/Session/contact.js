@@ -1,5 +1,5 @@
 // Decides when the phone catches up with the server.
-import { HOUR, MINUTE, SECOND } from '../../constants/phone';
+import { HOUR, MINUTE, SECOND } from '@warkat/rules';
 import { backoff } from '../../utils/backoff';
 import { listenLive } from '../Http/live';
 

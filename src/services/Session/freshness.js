@@ -1,6 +1,5 @@
 // Keeps what is on screen, and what is saved, in step with the server.
-import { INBOX_FILTERS } from '@warkat/rules';
-import { MINUTE } from '../../constants/phone';
+import { INBOX_FILTERS, MINUTE } from '@warkat/rules';
 import { api, TAGS } from '../api';
 
 // A change's answer and its signals come close together; they are gathered for this long.

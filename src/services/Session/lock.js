@@ -1,8 +1,8 @@
 import { pbkdf2 } from '@noble/hashes/pbkdf2';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
-import { invalid } from '@warkat/rules';
-import { LOCK_MINUTES, MINUTE, SECOND } from '../../constants/phone';
+import { invalid, MINUTE, SECOND } from '@warkat/rules';
+import { LOCK_MINUTES } from '../../constants/phone';
 import { quietly } from '../../utils/quietly';
 
 const IDLE = LOCK_MINUTES * MINUTE;

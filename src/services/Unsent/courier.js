@@ -1,5 +1,5 @@
 // Carries saved work to the server: first the letters, in the order saved, and then their files.
-import { MINUTE, SECOND } from '../../constants/phone';
+import { MINUTE, SECOND } from '@warkat/rules';
 import { backoff } from '../../utils/backoff';
 import { inTurn } from '../../utils/inTurn';
 import { asFailure, isRefusal } from '../Http/failure';

@@ -1,5 +1,5 @@
 // Uploads the files that the server has been told of, one at a time.
-import { MINUTE, SECOND } from '../../constants/phone';
+import { MINUTE, SECOND } from '@warkat/rules';
 import { backoff } from '../../utils/backoff';
 import { inTurn } from '../../utils/inTurn';
 import { quietly } from '../../utils/quietly';

@@ -1,9 +1,10 @@
+import { MINUTE } from '@warkat/rules';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { lend } from './plainCopies';
 
 // On Android both calls return before the printer or the other app has read the file.
-const TIME_TO_READ_MS = 15 * 60_000;
+const TIME_TO_READ_MS = 15 * MINUTE;
 
 async function handOver(file, receive) {
   const { uri, release } = lend(file);

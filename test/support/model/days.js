@@ -1,10 +1,9 @@
 // Plays random days in a twin office.
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { addDays } from '@warkat/rules';
+import { addDays, SECOND } from '@warkat/rules';
 import { expect } from 'vitest';
 import { Refused } from '../../../dev/person.js';
-import { SECOND } from '../../../server/durations.js';
 import { makeDice } from './dice.js';
 import { lookAround } from './looking.js';
 import { LETTER_MOVES, mostly, ORGANIZATION_MOVES } from './moves.js';

@@ -1,7 +1,6 @@
 // The process that reads files. It answers each request with `{ text, pageCount, pagesRead }`.
 import { Worker } from 'node:worker_threads';
-import { cleanLine, LIMITS } from '@warkat/rules';
-import { SECOND } from '../../../durations.js';
+import { cleanLine, LIMITS, SECOND } from '@warkat/rules';
 import { openPages } from './pages.js';
 
 // A long scan is read in turns, so that other files need not wait and a restart loses little.
