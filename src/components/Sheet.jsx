@@ -4,7 +4,7 @@ import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDiscardQuestion } from '../utils/useDiscardQuestion';
+import { useConfirm } from '../context/ConfirmContext';
 import { IconButton } from './Button';
 import { MovingView } from './MovingView';
 import { Overlay } from './OverlayHost';
@@ -23,12 +23,12 @@ function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const mayDiscard = useDiscardQuestion();
+  const confirm = useConfirm();
   const typed = useRef(false);
   useEffect(() => Keyboard.dismiss(), []);
 
   function close() {
-    if (typed.current) mayDiscard(typed.current).then((agreed) => agreed && onClose());
+    if (typed.current) confirm(typed.current).then((agreed) => agreed && onClose());
     else onClose();
   }
 
@@ -82,21 +82,21 @@ function revealField(scroller, room) {
 
 /**
  * What a sheet holds. `top` and `actions` stay in view. With something `typed`, closing asks first,
- * and `loss` picks the text that says what is at stake. One that `needsServer` says so offline.
+ * and `question` names what is asked. One that `needsServer` says so offline.
  */
 export function SheetBody({
   top,
   actions,
   needsServer,
   typed = false,
-  loss = 'message',
+  question = 'discardTyping',
   children,
 }) {
   const scroller = useRef(null);
   const sheetTyped = useContext(TypedContext);
   useEffect(() => {
-    sheetTyped.current = typed && loss;
-  }, [sheetTyped, typed, loss]);
+    sheetTyped.current = typed && question;
+  }, [sheetTyped, typed, question]);
 
   return (
     <>

@@ -7,6 +7,8 @@ import { Overlay, OverlayHost } from '../components/OverlayHost';
 import { Words } from '../components/Words';
 
 const ConfirmContext = createContext();
+// Agreeing to any other question takes something away, so its button is red.
+const CONSTRUCTIVE = ['approve', 'archive', 'import', 'raise'];
 
 export function ConfirmProvider({ children }) {
   const { t } = useTranslation();
@@ -14,10 +16,12 @@ export function ConfirmProvider({ children }) {
   // On iOS, Paper would give a maxWidth to the dialog's content and not to its card.
   const width = Math.min(useWindowDimensions().width * 0.88, 420);
 
-  const confirm = useCallback((asked) => {
+  const confirm = useCallback((name, values) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setQuestion({ ...asked, resolve }));
+    return new Promise((resolve) => setQuestion({ name, values, resolve }));
   }, []);
+
+  const text = (part) => t(`questions.${question.name}.${part}`, question.values);
 
   function answer(agreed) {
     question.resolve(agreed);
@@ -32,16 +36,16 @@ export function ConfirmProvider({ children }) {
         {question && (
           <Overlay>
             <Dialog visible onDismiss={() => answer(false)} style={{ alignSelf: 'center', width }}>
-              <View role="alertdialog" aria-label={question.title} className="gap-3 px-6 pb-6">
+              <View role="alertdialog" aria-label={text('title')} className="gap-3 px-6 pb-6">
                 <Words role="heading" look="title">
-                  {question.title}
+                  {text('title')}
                 </Words>
                 <Words tone="soft" className="mb-2">
-                  {question.message}
+                  {text('message')}
                 </Words>
                 <Button
-                  label={question.action}
-                  look={question.danger ? 'danger' : 'main'}
+                  label={text('action')}
+                  look={CONSTRUCTIVE.includes(question.name) ? 'main' : 'danger'}
                   onPress={() => answer(true)}
                 />
                 <Button label={t('common.cancel')} look="quiet" onPress={() => answer(false)} />
@@ -54,5 +58,5 @@ export function ConfirmProvider({ children }) {
   );
 }
 
-/** `await confirm({ title, message, action, danger })` is true if the user agrees. */
+/** `await confirm(name, values)` asks one of the texts' `questions`, and is true if the user agrees. */
 export const useConfirm = () => useContext(ConfirmContext);

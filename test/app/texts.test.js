@@ -36,12 +36,15 @@ test('every refusal, field fault and word of the rules has a text', () => {
 
 test('every text that the app asks for by name exists', () => {
   const folder = new URL('../../src/', import.meta.url);
-  const sources = readdirSync(folder, { recursive: true }).filter((name) => /\.jsx?$/.test(name));
-  const keys = sources.flatMap((name) =>
-    [
-      ...readFileSync(new URL(name, folder), 'utf8').matchAll(/\b(?:t|sheetOf)\(\s*'([\w.]+)'/g),
-    ].map(([, key]) => key),
-  );
+  const source = readdirSync(folder, { recursive: true })
+    .filter((name) => /\.jsx?$/.test(name))
+    .map((name) => readFileSync(new URL(name, folder), 'utf8'))
+    .join();
+  const named = (call) => [...source.matchAll(call)].map(([, name]) => name);
+  const keys = [
+    ...named(/\b(?:t|sheetOf)\(\s*'([\w.]+)'/g),
+    ...under('questions', named(/\bconfirm\(\s*'(\w+)'/g)),
+  ];
   expect(keys.length).toBeGreaterThan(100);
   expect(lacking(keys)).toEqual([]);
 });

@@ -83,7 +83,7 @@ describe('an admin', () => {
     await tap(t('organization.title'));
     await type(t('fields.letterhead'), 'POLDA CONTOH');
     await goBack();
-    await tap(t('discard.action'));
+    await tap(t('questions.discardTyping.action'));
     await tap(t('log.title'));
     await see(/Putri Ayu/);
     await goBack();

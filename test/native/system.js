@@ -65,7 +65,7 @@ describe('the phone', () => {
     expect(await labelled(t('fields.own_words'))).toBeVisible();
     expect(await labelled(t('fields.own_words'))).toHaveDisplayValue('Setengah jadi');
     await tap(t('common.close'));
-    await see(t('discard.title'));
+    await see(t('questions.discardTyping.title'));
   });
 
   test('a sheet stands on the keyboard, and scrolls to the field in use', async () => {

@@ -20,7 +20,7 @@ function CountersForm({ unit, counters, onClose }) {
     schema: countersSchema,
     initialValues: counters,
     async onSubmit(values) {
-      if (!(await confirm(t('questions.raise', { returnObjects: true })))) return;
+      if (!(await confirm('raise'))) return;
       await raise({ id: unit.id, data: changesIn(values, form.initialValues) }).unwrap();
       done(t('common.saved'));
       onClose();

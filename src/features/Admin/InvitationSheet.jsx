@@ -36,7 +36,7 @@ export const InvitationSheet = sheetOf(
     return (
       <SheetBody
         typed={Boolean(activation_code)}
-        loss="code"
+        question="closeInvitation"
         actions={
           <>
             {activation_code && (

@@ -37,8 +37,7 @@ export function RecordStanding({ kind, record, form, onRemoved }) {
   const [removeRecord] = useRemoveRecordMutation();
 
   async function remove() {
-    if (!(await confirm({ ...t('questions.deleteRecord', { returnObjects: true }), danger: true })))
-      return;
+    if (!(await confirm('deleteRecord'))) return;
     const { deleted } = await removeRecord({ kind, id: record.id }).unwrap();
     if (deleted) done(t('admin.deleted'));
     else note(t('admin.deactivated'));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../context/ConfirmContext';
 import { paper } from '../../services/Letters/papers';
 import { ArchiveSheet } from '../Archive/ArchiveSheet';
 import { DisposeSheet } from '../Dispositions/DisposeSheet';
@@ -12,7 +13,8 @@ import { OpeningsSheet } from './OpeningsSheet';
 export function useLetterActions(letter) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { perform, ask } = usePerform();
+  const confirm = useConfirm();
+  const perform = usePerform();
   const [open, setOpen] = useState(null);
   const [acted, setActed] = useState(false);
 
@@ -28,7 +30,7 @@ export function useLetterActions(letter) {
 
   const inSheet = (Sheet, action, data) =>
     setOpen({ Sheet, onSubmit: (values) => act(action, { ...data, ...values }) });
-  const afterAsking = async (action, data) => (await ask(action)) && act(action, data);
+  const afterAsking = async (action, data) => (await confirm(action)) && act(action, data);
   const view = (form, title) =>
     navigation.navigate('Viewer', {
       letter,
@@ -58,10 +60,10 @@ export function useLetterActions(letter) {
       ),
     async archive() {
       const hasOpenTasks = letter.dispositions.some(({ state }) => state === 'open');
-      if (!hasOpenTasks || (await ask('archive'))) inSheet(ArchiveSheet, 'archive');
+      if (!hasOpenTasks || (await confirm('archive'))) inSheet(ArchiveSheet, 'archive');
     },
     async delete() {
-      if (!(await ask('delete'))) return;
+      if (!(await confirm('delete'))) return;
       await perform('delete', letter);
       navigation.goBack();
     },

@@ -7,7 +7,7 @@ import { Folded } from '../../components/Folded';
 import { Remark } from '../../components/Notice';
 import { RowText } from '../../components/Row';
 import { useDevice } from '../../context/ServicesContext';
-import { useLeaveGuard } from '../../utils/useDiscardQuestion';
+import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { dotted } from '../../utils/words';
 import { useWriteInvitation } from '../Admin/InvitationSheet';
 
@@ -21,7 +21,7 @@ export function InvitationsCard({ invitations }) {
   const withCodes = invitations.filter((invited) => invited.activation_code);
   const unmailed = invitations.filter(({ invitation }) => invitation !== 'mailed').length;
   const [shared, setShared] = useState(false);
-  useLeaveGuard(withCodes.length > 0 && !shared, 'codes');
+  useLeaveGuard(withCodes.length > 0 && !shared, 'leaveInvitations');
 
   function shareCodes() {
     setShared(true);

@@ -43,15 +43,7 @@ export function PageCard({ entryId, page, place, last, onRetake }) {
     arrange((pages) => [...without(pages).slice(0, to), moved, ...without(pages).slice(to)]);
 
   async function remove() {
-    if (
-      await confirm({
-        title: t('scan.removeTitle'),
-        message: name,
-        action: t('scan.remove'),
-        danger: true,
-      })
-    )
-      await arrange(without);
+    if (await confirm('removePage', { name })) await arrange(without);
   }
 
   const tool = (action, icon, onPress, more) => (

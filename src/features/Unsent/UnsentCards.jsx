@@ -84,13 +84,8 @@ function UnsentCard({ entry }) {
   const confirm = useConfirm();
 
   async function giveUp(file) {
-    const question = {
-      title: t('files.removeTitle'),
-      message: file.file_name,
-      action: t('files.removeAction'),
-      danger: true,
-    };
-    if (await confirm(question)) await desk.dropUpload(entry.id, file.id);
+    if (await confirm('dropUpload', { name: file.file_name }))
+      await desk.dropUpload(entry.id, file.id);
   }
 
   return (

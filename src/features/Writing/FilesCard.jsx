@@ -57,8 +57,7 @@ export const FilesCard = memo(function FilesCard({ entry, letter, classification
     // A scan made in the app exists nowhere else, so every removal asks.
     const question =
       file.state === 'stored' && isRegistered(letter) ? 'withdrawScan' : 'removeFile';
-    if (await confirm({ ...t(`questions.${question}`, { returnObjects: true }), danger: true }))
-      await desk.removeFile(entry.id, file.id);
+    if (await confirm(question)) await desk.removeFile(entry.id, file.id);
   }
 
   const removal = (file) => (

@@ -38,8 +38,7 @@ export function ImportScreen({ navigation, route }) {
   const form = useForm({
     initialValues: NO_OPTIONS,
     async onSubmit(options) {
-      const agreed = await confirm(t('questions.import', { returnObjects: true, n: report.ready }));
-      if (agreed)
+      if (await confirm('import', { n: report.ready }))
         await commit({ kind, file, params: { ...paramsOf(options), commit: true } }).unwrap();
     },
   });

@@ -10,7 +10,7 @@ import { PageBody } from '../../components/PageBody';
 import { Pending } from '../../components/Skeletons';
 import { NumberFormatCard } from '../../features/Admin/NumberFormatCard';
 import { useOrganizationQuery, useSaveOrganizationMutation } from '../../services/Admin/adminApi';
-import { useLeaveGuard } from '../../utils/useDiscardQuestion';
+import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { useFeedback } from '../../utils/useFeedback';
 
 const toInput = (values) => ({

@@ -15,7 +15,7 @@ import { useUser } from '../../context/ServicesContext';
 import { InvitationSheet } from '../../features/Admin/InvitationSheet';
 import { RecordStanding, useRecordForm } from '../../features/Admin/useRecordForm';
 import { useActOnUserMutation, useAdminUnitsQuery } from '../../services/Admin/adminApi';
-import { useLeaveGuard } from '../../utils/useDiscardQuestion';
+import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { useFeedback } from '../../utils/useFeedback';
 
 const BLANK = {
@@ -48,11 +48,9 @@ export function UserScreen({ navigation, route }) {
   useLeaveGuard(form.unsaved && !invited);
 
   const invite = async ({ id }) => setInvited(await actOnUser({ id, action: 'invite' }).unwrap());
-  const agrees = (question) =>
-    confirm({ ...t(`questions.${question}`, { returnObjects: true }), danger: true });
 
   async function endSessions() {
-    if (!(await agrees('endSessions'))) return;
+    if (!(await confirm('endSessions'))) return;
     await actOnUser({ id: user.id, action: 'end-sessions' }).unwrap();
     done(t('users.sessionsEnded'));
   }
@@ -110,7 +108,7 @@ export function UserScreen({ navigation, route }) {
               title={t('users.inviteAgain')}
               detail={t('users.inviteAgainHint')}
               needsServer
-              onPress={async () => (await agrees('inviteAgain')) && invite(user)}
+              onPress={async () => (await confirm('inviteAgain')) && invite(user)}
             />
             <Row
               icon="log-out-outline"

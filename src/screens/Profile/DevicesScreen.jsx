@@ -17,8 +17,7 @@ function SessionCard({ session }) {
   const name = session.device_name ?? t('devices.unnamed');
 
   async function end() {
-    if (await confirm({ ...t('questions.endDevice', { returnObjects: true }), danger: true }))
-      await endSession(session.id).unwrap();
+    if (await confirm('endDevice')) await endSession(session.id).unwrap();
   }
 
   return (

@@ -71,18 +71,7 @@ export function ProfileScreen({ navigation }) {
   const to = (screen) => () => navigation.navigate(screen);
 
   async function leave() {
-    const message = t(waiting ? 'profile.signOutWaiting' : 'profile.signOutMessage', {
-      n: waiting,
-    });
-    if (
-      await confirm({
-        title: t('profile.signOutTitle'),
-        message,
-        action: t('profile.signOut'),
-        danger: true,
-      })
-    )
-      await signOut();
+    if (await confirm(waiting ? 'signOutWithUnsent' : 'signOut', { n: waiting })) await signOut();
   }
 
   return (

@@ -7,6 +7,7 @@ import { TextField } from '../../components/form/TextField';
 import { Remark } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { OfflineReason, PageBody } from '../../components/PageBody';
+import { useConfirm } from '../../context/ConfirmContext';
 import { useUser } from '../../context/ServicesContext';
 import { usePerform } from '../../features/Letters/usePerform';
 import { AddressCard, HeadlessWarning } from '../../features/Writing/AddressCard';
@@ -21,7 +22,8 @@ export function ComposeScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const user = useUser();
   const { done, failed, note } = useFeedback();
-  const { perform, ask } = usePerform();
+  const confirm = useConfirm();
+  const perform = usePerform();
   const leave = useLeave(params.letter);
 
   const work = useWork({
@@ -31,7 +33,7 @@ export function ComposeScreen({ route: { params = {} } }) {
       : draftValues(params.letter),
     schema: draftSchema,
     check: (values, action) => action && addressingFaults(values),
-    mayProceed: (action) => action !== 'approve' || ask(action),
+    mayProceed: (action) => action !== 'approve' || confirm(action),
     needsAnswer: Boolean,
     async onSaved({ letter, secondDraft, uploads }, action) {
       if (letter && !secondDraft) {
