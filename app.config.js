@@ -46,10 +46,15 @@ module.exports = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
+      // On its side, an iPhone has no room for a field between the header and the keyboard.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+      UIStatusBarStyle: 'UIStatusBarStyleLightContent',
       ...permissionTexts.id,
     },
   },
   plugins: [
+    // Without scenes, an app built with Xcode 27 is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/logo.png', imageWidth: 112, backgroundColor: fixed.ink },

@@ -75,17 +75,34 @@ test("Android gets only the permissions that Warkat uses, the libraries' own inc
   expect(manifest).toContain('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"');
 });
 
-test('iOS asks for four things, and says why in both languages', () => {
+test('iOS asks for five things, and says why in both languages', () => {
   const asked = (text) => text.match(/NS\w+(?=UsageDescription)/g).sort();
   const [id, en] = ['id', 'en'].map((code) =>
     plain.ios(`Supporting/${code}.lproj/InfoPlist.strings`),
   );
   for (const text of [plain.ios('Info.plist'), id, en]) {
-    expect(asked(text)).toEqual(['NSCamera', 'NSFaceID', 'NSLocalNetwork', 'NSPhotoLibrary']);
+    expect(asked(text)).toEqual([
+      'NSCamera',
+      'NSFaceID',
+      'NSLocalNetwork',
+      'NSPhotoLibrary',
+      // Without it, Save Image in the share sheet ends the app.
+      'NSPhotoLibraryAdd',
+    ]);
     expect(text).not.toContain('Allow $(PRODUCT_NAME)');
   }
   expect(id).toContain('memindai halaman surat');
   expect(en).toContain('scan the pages of a letter');
+});
+
+test('iOS starts the app once, in a scene, and only an iPad turns it', () => {
+  const info = plain.ios('Info.plist');
+  expect(info).toContain('<string>EXExpoAppSceneDelegate</string>');
+  expect(plain.ios('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  expect(plain.ios('AppDelegate.swift')).not.toContain('startReactNative');
+  const [phone, tablet] = info.match(/UISupportedInterfaceOrientations.+?<\/array>/gs);
+  expect(phone).not.toContain('Landscape');
+  expect(tablet).toMatch(/~ipad.+Landscape/s);
 });
 
 test('neither platform allows clear text', () => {
