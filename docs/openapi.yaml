@@ -1343,6 +1343,9 @@ components:
       type: object
       properties:
         invitation: { enum: [shown, mailed, mail_failed, mail_queued] }
+        mail_fault:
+          enum: [no_answer, encryption, login, address, refused]
+          description: Why the mail failed.
         activation_code:
           type: string
           description: Only when `shown`, on a server with no `SMTP_URL`.

@@ -11,7 +11,8 @@ const suits = (use) => (value) => {
   }
 };
 const isTimeZone = suits((timeZone) => new Intl.DateTimeFormat('en', { timeZone }));
-const isMailServer = suits((url) => /^smtps?:$/.test(new URL(url).protocol));
+// A bare / ? or # in a password ends the host early, and the username would be taken for the host.
+const isMailServer = suits((url) => /^smtps?:\/\/[^/?#]+\/?(\?[^@#]*)?$/.test(new URL(url).href));
 
 const count = () => number().typeError('${path} must be a number.').integer().min(0);
 
@@ -30,7 +31,11 @@ const schema = object({
   TIME_ZONE: string()
     .default('Asia/Jakarta')
     .test('zone', 'TIME_ZONE must be a name such as Asia/Makassar.', isTimeZone),
-  SMTP_URL: string().test('smtp', 'SMTP_URL must be an smtp:// or smtps:// address.', isMailServer),
+  SMTP_URL: string().test(
+    'smtp',
+    'SMTP_URL must be an smtp:// or smtps:// address, with the marks in its password percent-encoded.',
+    isMailServer,
+  ),
   MAIL_FROM: string(),
   PUBLIC_URL: string(),
   CALLS_PER_MINUTE: count().min(1),

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import https from 'node:https';
 import path from 'node:path';
-import { generate } from 'selfsigned';
 import { expect, test } from 'vitest';
 import { Person } from '../../dev/person.js';
+import { certificateFor } from '../support/certificates.js';
 import { bareStorage, runSql } from '../support/database.js';
 import { anotherServer, halfUpload, liveSocket, officeOfToday } from '../support/network.js';
 import { somePdf } from '../support/office.js';
@@ -49,15 +49,11 @@ test('create-admin starts an empty organization, and lets a locked-out admin bac
 
 test('with a certificate the server speaks TLS 1.2 and 1.3 only, and sends HSTS', async () => {
   const storage = await bareStorage();
-  const pems = await generate([{ name: 'commonName', value: 'Warkat' }], {
-    algorithm: 'sha256',
-    keySize: 2048,
-    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-  });
+  const pems = await certificateFor('127.0.0.1');
   const [TLS_CERT_FILE, TLS_KEY_FILE] = ['cert.pem', 'key.pem'].map((name) =>
     path.join(storage.folder, name),
   );
-  await Promise.all([writeFile(TLS_CERT_FILE, pems.cert), writeFile(TLS_KEY_FILE, pems.private)]);
+  await Promise.all([writeFile(TLS_CERT_FILE, pems.cert), writeFile(TLS_KEY_FILE, pems.key)]);
   const { address } = await anotherServer(storage, {
     TLS_CERT_FILE,
     TLS_KEY_FILE,
@@ -92,6 +88,7 @@ test('a wrong setting or command is explained, and nothing is served', async () 
     fails(serve({ TRUST_PROXY: 'true' }), 'TRUST_PROXY'),
     fails(serve({ DATABASE_URL: '' }), 'DATABASE_URL'),
     fails(serve({ TIME_ZONE: 'WIB' }), 'TIME_ZONE'),
+    fails(serve({ SMTP_URL: 'smtp://surat:2024#polda@127.0.0.1' }), 'percent-encoded'),
     fails(runCommand(storage, ['help']), 'create-admin --username'),
   ]);
 });

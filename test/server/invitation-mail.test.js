@@ -1,8 +1,12 @@
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { openMailer } from '../../server/features/admin/mailer.js';
+import { certificateFor } from '../support/certificates.js';
+import { anotherServer, officeOfToday } from '../support/network.js';
 import { emptyServer } from '../support/office.js';
 import { refused } from '../support/outcomes.js';
 import { firstAdmin, PASSWORD } from '../support/staff.js';
@@ -13,6 +17,13 @@ const KETUT = {
   email: 'ketut@polda.example',
   role: 'staff',
 };
+const LOGIN = 'warkat:p%40ss%2Fword';
+// Reaches the mail server on this machine, under a name that the mailer takes for another's.
+const ELSEWHERE = '0.0.0.0';
+const [ours, anothers] = await Promise.all([ELSEWHERE, '192.0.2.1'].map(certificateFor));
+
+const startTls = (certificate) => ({ ...certificate, disabledCommands: [] });
+const refuse = (asked, _session, done) => done(new Error(`No ${asked.address}`));
 const codeIn = (mail) => /\w{4}-\w{4}-\w{4}/.exec(mail.body)[0];
 
 async function startMailServer(mails, { port = 0, ...behaviour } = {}) {
@@ -22,28 +33,33 @@ async function startMailServer(mails, { port = 0, ...behaviour } = {}) {
     closeTimeout: 1,
     onAuth: ({ username, password }, _session, done) =>
       done(password === 'p@ss/word' ? null : new Error('Wrong password'), { user: username }),
-    async onData(stream, { envelope }, done) {
+    async onData(stream, { envelope, secure }, done) {
       const [head, ...body] = (await text(stream)).split('\r\n\r\n');
       const to = envelope.rcptTo.map(({ address }) => address);
-      mails.push({ from: envelope.mailFrom.address, to, head, body: body.join('\n') });
+      mails.push({ from: envelope.mailFrom.address, to, secure, head, body: body.join('\n') });
       done();
     },
     ...behaviour,
   });
+  // A client that refuses the certificate hangs up in the handshake.
+  smtp.on('error', () => {});
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   const stop = () => new Promise((resolve) => smtp.close(resolve));
   onTestFinished(stop);
   return { port: smtp.server.address().port, stop };
 }
 
-async function officeWithMail(behaviour, query = '') {
+async function officeWithMail(behaviour, { host = '127.0.0.1', patience } = {}) {
   const mails = [];
   const smtp = await startMailServer(mails, behaviour);
-  const mailer = openMailer({
-    SMTP_URL: `smtp://warkat:p%40ss%2Fword@127.0.0.1:${smtp.port}${query}`,
-    MAIL_FROM: 'Warkat <surat@polda.example>',
-    PUBLIC_URL: 'https://polda.example/surat',
-  });
+  const mailer = openMailer(
+    {
+      SMTP_URL: `smtp://${LOGIN}@${host}:${smtp.port}`,
+      MAIL_FROM: 'Warkat <surat@polda.example>',
+      PUBLIC_URL: 'https://polda.example/surat',
+    },
+    patience,
+  );
   const server = await emptyServer({ mailer });
   return { ...server, admin: await firstAdmin(server), smtp, mails };
 }
@@ -80,16 +96,45 @@ test('with the mail server down the user is kept, the admin is told, and can inv
 });
 
 test.each([
-  [
-    'refuses the address',
-    { onRcptTo: ({ address }, _session, done) => done(new Error(`No ${address}`)) },
-  ],
-  ['never greets', { onConnect: () => {} }, '?greetingTimeout=100'],
-])('the admin is told when the mail server %s', async (_name, behaviour, query) => {
-  const { admin, log } = await officeWithMail(behaviour, query);
-  expect((await admin.post('/admin/users', KETUT)).invitation).toBe('mail_failed');
-  expect(log.join()).not.toContain(KETUT.email);
+  ['refuses the password', { onAuth: refuse }, 'login'],
+  ['refuses the sender', { onMailFrom: refuse }, 'refused'],
+  ['refuses the address', { onRcptTo: refuse }, 'address'],
+  ['never greets', { onConnect: () => {} }, 'no_answer', { patience: 100 }],
+  ['offers no STARTTLS', {}, 'encryption', { host: ELSEWHERE }],
+  ['has an unknown authority', startTls(ours), 'encryption', { host: ELSEWHERE }],
+])('the admin is told why when the mail server %s', async (_name, behaviour, fault, options) => {
+  const { admin, log, mails } = await officeWithMail(behaviour, options);
+  expect(await admin.post('/admin/users', KETUT)).toMatchObject({
+    invitation: 'mail_failed',
+    mail_fault: fault,
+  });
+  expect(mails).toEqual([]);
+  expect(log.join()).toContain(fault);
+  expect(log.join()).not.toContain('polda.example');
 });
+
+test.each(['smtps', 'smtp'])(
+  '%s:// trusts a private authority, for the name on its certificate only',
+  async (scheme) => {
+    const { admin, storage } = await officeOfToday();
+    const mails = [];
+    const secure = scheme === 'smtps';
+    const smtp = await startMailServer(mails, { ...startTls(anothers), secure });
+    const NODE_EXTRA_CA_CERTS = path.join(storage.folder, 'authorities.pem');
+    await writeFile(NODE_EXTRA_CA_CERTS, `${ours.cert}\n${anothers.cert}`);
+    const { send } = await anotherServer(storage, {
+      SMTP_URL: `${scheme}://${LOGIN}@${ELSEWHERE}:${smtp.port}`,
+      NODE_EXTRA_CA_CERTS,
+    });
+
+    const invited = await admin.via(send).post('/admin/users', KETUT);
+    expect(invited.mail_fault).toBe('encryption');
+    await smtp.stop();
+    await startMailServer(mails, { ...startTls(ours), secure, port: smtp.port });
+    await admin.via(send).post(`/admin/users/${invited.id}/invite`);
+    expect(mails).toMatchObject([{ to: [KETUT.email], secure: true }]);
+  },
+);
 
 test('a code that went to a wrong address ends when the address is corrected', async () => {
   const { admin, visitor, mails } = await officeWithMail();

@@ -38,9 +38,9 @@ function startRound(app) {
 export function deliverInvitations(app, invited) {
   const { goesOn, send } = startRound(app);
   async function deliver(each) {
-    const { username, full_name, email, invitation, activation_code } =
+    const { username, full_name, email, invitation, activation_code, mail_fault } =
       !app.mailer || goesOn() ? await send(each) : { ...each.user, invitation: 'mail_queued' };
-    return { username, full_name, email, invitation, activation_code };
+    return { username, full_name, email, invitation, activation_code, mail_fault };
   }
   return pMap(invited, deliver, { concurrency: 5 });
 }

@@ -32,7 +32,8 @@ export const InvitationSheet = sheetOf(
   function Invitation({ invited, onInviteAgain, onClose }) {
     const { t } = useTranslation();
     const writeInvitation = useWriteInvitation();
-    const { invitation, activation_code, username, email } = invited;
+    const { invitation, activation_code, mail_fault, username, email } = invited;
+    const remedy = mail_fault && t(`invitation.mailFaults.${mail_fault}`);
     return (
       <SheetBody
         typed={Boolean(activation_code)}
@@ -60,7 +61,7 @@ export const InvitationSheet = sheetOf(
       >
         <Remark
           tone={INVITATION_TONES[invitation]}
-          text={t(`invitation.${invitation}`, { email })}
+          text={t(`invitation.${invitation}`, { email, remedy })}
         />
         <Fact label={t('fields.username')} value={username} />
         {activation_code && (
