@@ -11,6 +11,25 @@ const server = folder('server', 'The app reaches the server over HTTP only.');
 const app = folder('src', 'What the app and the server share belongs in rules/.');
 const device = folder('device', 'Only an entry point imports the device; use useDevice().');
 
+// Node and Chromium have these, so no test would miss them.
+const message = 'Hermes lacks this.';
+const lacking = (object, names) =>
+  names.split(' ').map((property) => ({ object, property, message }));
+const notOnHermes = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'Iterator', 'FinalizationRegistry', 'WebAssembly'].map((name) => ({
+      name,
+      message,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...lacking(undefined, 'toSorted groupBy fromAsync toBase64 fromBase64 toHex fromHex'),
+    ...lacking('Intl', 'PluralRules RelativeTimeFormat ListFormat Segmenter Locale'),
+  ],
+};
+
 module.exports = [
   { ignores: ['**/dist/', '**/.expo/', '.data/', 'android/', 'ios/', 'test-results/'] },
   js.configs.recommended,
@@ -49,6 +68,7 @@ module.exports = [
     languageOptions: { globals: { process: 'readonly' } },
     rules: mayNotImport(tooling, server),
   },
+  { files: ['{src,rules}/**/*.{js,jsx}'], rules: notOnHermes },
   { files: ['server/**/*.js'], rules: mayNotImport(tooling, app) },
   { files: ['rules/**/*.js'], rules: mayNotImport(tooling, app, server) },
 ];

@@ -14,7 +14,6 @@ const address = `http://${host}:${server.port}`;
 console.log(
   `The server is at ${address}. Set HOST if the phone needs another address.\n\n${LOGINS}\n`,
 );
-endTogether(
-  runExpo('phone', ['start', '--go'], { env: { EXPO_PUBLIC_SERVER_URL: address } }),
-  server.stop,
-);
+// Left to itself, Expo might put another of the computer's addresses into the code.
+const env = { EXPO_PUBLIC_SERVER_URL: address, REACT_NATIVE_PACKAGER_HOSTNAME: host };
+endTogether(runExpo('phone', ['start', '--go'], { env }), server.stop);

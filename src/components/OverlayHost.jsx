@@ -3,6 +3,10 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 const CountContext = createContext();
+const CoveredContext = createContext();
+
+/** Whether a sheet or a dialog is open. */
+export const useCovered = () => useContext(CoveredContext);
 
 /** Where sheets and dialogs open. Paper alone would let a screen reader work the page beneath. */
 export function OverlayHost({ children }) {
@@ -16,7 +20,7 @@ export function OverlayHost({ children }) {
           accessibilityElementsHidden={count > 0}
           importantForAccessibility={count > 0 ? 'no-hide-descendants' : 'auto'}
         >
-          {children}
+          <CoveredContext value={count > 0}>{children}</CoveredContext>
         </View>
       </Portal.Host>
     </CountContext>

@@ -6,6 +6,7 @@ import { usePalette } from '../context/PaletteContext';
 import { useSettled } from '../utils/useSettled';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { MOST_FONT_SCALE } from './Words';
 
 /**
  * `onSearch` hears the text when the user pauses, or undefined when there is none.
@@ -32,6 +33,7 @@ export function SearchBox({ label, onSearch, pause, onCard, handed }) {
         value={text}
         onChangeText={setText}
         maxLength={LIMITS.searchText}
+        maxFontSizeMultiplier={MOST_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

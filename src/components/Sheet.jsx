@@ -70,7 +70,7 @@ function Sheet({ title, onClose, children }) {
   );
 }
 
-/** The keyboard shortens a sheet, and iOS then leaves the field in use out of sight. */
+/** When the keyboard shortens a sheet or a field grows, iOS leaves what is typed out of sight. */
 function revealField(scroller, room) {
   if (!KeyboardController.isVisible()) return;
   TextInput.State.currentlyFocusedInput()?.measureLayout(
@@ -93,6 +93,7 @@ export function SheetBody({
   children,
 }) {
   const scroller = useRef(null);
+  const room = useRef(Infinity);
   const sheetTyped = useContext(TypedContext);
   useEffect(() => {
     sheetTyped.current = typed && question;
@@ -103,7 +104,10 @@ export function SheetBody({
       {top && <View className="gap-2 px-[18px] pb-2">{top}</View>}
       <ScrollView
         ref={scroller}
-        onLayout={({ nativeEvent }) => revealField(scroller.current, nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) =>
+          revealField(scroller.current, (room.current = nativeEvent.layout.height))
+        }
+        onContentSizeChange={() => revealField(scroller.current, room.current)}
         className="shrink grow-0"
         contentContainerClassName="gap-4 px-[18px] pb-4 pt-1"
         keyboardShouldPersistTaps="handled"

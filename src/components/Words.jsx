@@ -29,6 +29,9 @@ const TONES = {
   'on-ink-soft': 'text-on-ink-soft',
 };
 
+/** Android's largest text. iOS goes on to 3.6 times, where the bars would leave no room for a field. */
+export const MOST_FONT_SCALE = 2;
+
 /** All text goes through here, since on a phone text styles do not pass down from a View. */
 export const Words = memo(function Words({
   look = 'body',
@@ -36,5 +39,11 @@ export const Words = memo(function Words({
   className = '',
   ...props
 }) {
-  return <Text className={`${LOOKS[look]} ${TONES[tone]} ${className}`} {...props} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MOST_FONT_SCALE}
+      className={`${LOOKS[look]} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
 });

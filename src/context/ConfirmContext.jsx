@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { Button } from '../components/Button';
 import { Overlay, OverlayHost } from '../components/OverlayHost';
@@ -13,8 +13,9 @@ const CONSTRUCTIVE = ['approve', 'archive', 'import', 'raise'];
 export function ConfirmProvider({ children }) {
   const { t } = useTranslation();
   const [question, setQuestion] = useState(null);
+  const window = useWindowDimensions();
   // On iOS, Paper would give a maxWidth to the dialog's content and not to its card.
-  const width = Math.min(useWindowDimensions().width * 0.88, 420);
+  const width = Math.min(window.width * 0.88, 420);
 
   const confirm = useCallback((name, values) => {
     Keyboard.dismiss();
@@ -36,20 +37,23 @@ export function ConfirmProvider({ children }) {
         {question && (
           <Overlay>
             <Dialog visible onDismiss={() => answer(false)} style={{ alignSelf: 'center', width }}>
-              <View role="alertdialog" aria-label={text('title')} className="gap-3 px-6 pb-6">
-                <Words role="heading" look="title">
-                  {text('title')}
-                </Words>
-                <Words tone="soft" className="mb-2">
-                  {text('message')}
-                </Words>
-                <Button
-                  label={text('action')}
-                  look={CONSTRUCTIVE.includes(question.name) ? 'main' : 'danger'}
-                  onPress={() => answer(true)}
-                />
-                <Button label={t('common.cancel')} look="quiet" onPress={() => answer(false)} />
-              </View>
+              {/* With large text, the buttons would lie below the screen. */}
+              <ScrollView style={{ maxHeight: window.height * 0.75 }}>
+                <View role="alertdialog" aria-label={text('title')} className="gap-3 px-6 pb-6">
+                  <Words role="heading" look="title">
+                    {text('title')}
+                  </Words>
+                  <Words tone="soft" className="mb-2">
+                    {text('message')}
+                  </Words>
+                  <Button
+                    label={text('action')}
+                    look={CONSTRUCTIVE.includes(question.name) ? 'main' : 'danger'}
+                    onPress={() => answer(true)}
+                  />
+                  <Button label={t('common.cancel')} look="quiet" onPress={() => answer(false)} />
+                </View>
+              </ScrollView>
             </Dialog>
           </Overlay>
         )}

@@ -1,11 +1,8 @@
-import {
-  NavigationContainer,
-  StackActions,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { NavigationContainer, StackActions, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useCovered } from '../components/OverlayHost';
 import { usePalette } from '../context/PaletteContext';
 import { useSecondDraftNote } from '../features/Unsent/useSecondDraftNote';
 import { AdminLogScreen } from '../screens/Admin/AdminLogScreen';
@@ -72,28 +69,37 @@ function kindOf({ started, user }) {
   return user.unit_id ? 'member' : 'unassigned';
 }
 
-function Stack({ kind, linkedId, onLinkOpened }) {
-  const navigation = useNavigationContainerRef();
-  const [ready, setReady] = useState(false);
-
+/** Waits for an open sheet, which would otherwise stand over this letter and act on another. */
+function LinkOpener({ id, onOpened }) {
+  const navigation = useNavigation();
+  const covered = useCovered();
   useEffect(() => {
-    if (!ready || !linkedId || kind !== 'member') return;
-    navigation.dispatch(StackActions.push('Letter', { id: linkedId }));
-    onLinkOpened(null);
-  }, [ready, linkedId, kind, navigation, onLinkOpened]);
+    if (covered) return;
+    navigation.dispatch(StackActions.push('Letter', { id }));
+    onOpened(null);
+  }, [covered, id, navigation, onOpened]);
+  return null;
+}
 
+// From iOS 26 a drag to the right anywhere would go back, also on an enlarged picture.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+function Stack({ kind, linkedId, onLinkOpened }) {
+  const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
-      ref={navigation}
       theme={usePalette().navigation}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Navigator screenOptions={{ headerShown: false }}>
+      <Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS[kind]).map(([name, screen]) => (
           <Screen key={name} name={name} component={screen} />
         ))}
       </Navigator>
+      {ready && linkedId && kind === 'member' && (
+        <LinkOpener id={linkedId} onOpened={onLinkOpened} />
+      )}
     </NavigationContainer>
   );
 }

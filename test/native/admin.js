@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { cached, nativeModules } from './support/native-modules';
+import { offerFile } from './support/native-modules';
 import { cannedAnswers, LOG } from './support/network';
 import { goBack, gone, openTab, see, select, signIn, t, tap, type } from './support/phone';
 
@@ -62,9 +62,7 @@ describe('an admin', () => {
       columns: [{ header: 'Kode', field: 'code', sample: '' }],
       needs: [],
     }));
-    nativeModules.ExpoDocumentPicker.getDocumentAsync.mockResolvedValueOnce({
-      assets: [{ name: 'kode.csv', uri: cached('Kode') }],
-    });
+    offerFile('kode.csv', 'Kode');
     await tap(t('import.open'));
     await tap(t('import.choose'));
     await tap(t('import.take', { n: 1 }));

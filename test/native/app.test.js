@@ -5,3 +5,4 @@ import './head';
 import './admin';
 import './system';
 import './styles';
+import './device';

@@ -1,5 +1,5 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
-import { cached, JPEG, nativeModules } from './support/native-modules';
+import { cached, JPEG, nativeModules, offerFile } from './support/native-modules';
 import { cannedAnswers, uploads } from './support/network';
 import {
   goBack,
@@ -16,7 +16,7 @@ import {
   type,
 } from './support/phone';
 
-const { ExpoDocumentPicker, ExponentImagePicker, ExpoPrint, ExpoSharing } = nativeModules;
+const { ExponentImagePicker, ExpoPrint, ExpoSharing } = nativeModules;
 
 describe('a clerk', () => {
   beforeEach(() => signIn('ops.clerk'));
@@ -74,13 +74,12 @@ describe('a clerk', () => {
     await tap(t('priority.urgent'), 'radio');
 
     await tap(t('files.choose'));
-    ExpoDocumentPicker.getDocumentAsync.mockResolvedValueOnce({
-      assets: [{ name: 'denah.jpg', uri: cached(JPEG) }],
-    });
+    offerFile('denah.jpg', JPEG);
     await tap(t('files.choose'));
     await tap('denah.jpg');
     await tap(t('viewer.zoomIn'));
     await see('150%');
+    expect((await labelled('denah.jpg')).props.allowDownscaling).not.toBe(false);
     await goBack();
     await tap(t('actions.submit'));
     await see(t('actions.take_back'));

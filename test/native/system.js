@@ -1,9 +1,11 @@
 // What the phone itself does to the app: Back, the keyboard, links, idle time and a restart.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform, ScrollView, TextInput } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { Person } from '../../dev/person';
 import { PASSWORD } from '../../dev/sample/people';
+import { LetterScreen } from '../../src/screens/Letter/LetterScreen';
+import { nativeModules } from './support/native-modules';
 import { server } from './support/network';
 import {
   gone,
@@ -44,6 +46,10 @@ describe('the phone', () => {
       pressAndroidBack();
       expect(exitApp).toHaveBeenCalledTimes(1);
       await tap(t('lock.withPhone'));
+      expect(nativeModules.ExpoLocalAuthentication.authenticateAsync).toHaveBeenCalledWith({
+        promptMessage: t('lock.prompt'),
+        cancelLabel: t('common.cancel'),
+      });
       await see(t('letter.timeline'));
       pressAndroidBack();
       await labelled(t('inbox.search'));
@@ -79,22 +85,40 @@ describe('the phone', () => {
       },
     );
 
-    KeyboardController.isVisible.mockReturnValueOnce(true);
-    jest
-      .spyOn(TextInput.State, 'currentlyFocusedInput')
-      .mockReturnValueOnce({ measureLayout: (_within, tell) => tell(0, 400, 280, 48) });
+    function focusField(height) {
+      KeyboardController.isVisible.mockReturnValueOnce(true);
+      jest
+        .spyOn(TextInput.State, 'currentlyFocusedInput')
+        .mockReturnValueOnce({ measureLayout: (_within, tell) => tell(0, 400, 280, height) });
+    }
+    focusField(48);
     const scroller = screen.UNSAFE_getAllByType('RCTScrollView').at(-1);
     fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 200 } } });
     const [{ y }] = ScrollView.prototype.scrollTo.mock.lastCall;
     expect([y <= 400, y + 200 >= 448]).toEqual([true, true]);
+
+    focusField(120);
+    fireEvent(scroller, 'contentSizeChange', 320, 600);
+    expect(ScrollView.prototype.scrollTo.mock.lastCall[0].y).toBe(y + 72);
   });
 
-  test('a link opens its letter after sign-in', async () => {
-    const clerk = await new Person(server.send).signIn('ops.clerk', PASSWORD);
-    const [{ id }] = await clerk.list('inbox', { q: LETTER });
+  test("a link opens its letter after sign-in, but never under another letter's sheet", async () => {
+    const head = await new Person(server.send).signIn('ops.head', PASSWORD);
+    const [{ id }] = await head.list('inbox', { q: LETTER });
+    const [other] = await head.list('outbox');
     Linking.getInitialURL.mockResolvedValueOnce(`warkat://letters/${id}`);
-    await signIn('ops.clerk');
+    await signIn('ops.head');
     await see(`${LETTER}.pdf`);
+
+    await tap(t('actions.dispose'));
+    await see(t('dispose.send'));
+    const screens = () => screen.UNSAFE_getAllByType(LetterScreen).length;
+    const url = `warkat://letters/${other.id}`;
+    act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+    expect(screens()).toBe(1);
+    await tap(t('common.close'));
+    await see(other.subject);
+    expect(screens()).toBe(2);
   });
 
   test('after a restart with no server, a letter and its downloaded file still open', async () => {

@@ -5,6 +5,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
+import { MOST_FONT_SCALE } from '../Words';
 import { control, Field, useField, wellOf } from './Field';
 
 /** For codes, numbers and names that the keyboard must not improve. */
@@ -58,6 +59,7 @@ export const TextField = control(function TextField({
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           placeholderTextColor={colors.soft}
+          maxFontSizeMultiplier={MOST_FONT_SCALE}
           multiline={Boolean(lines)}
           textAlignVertical={lines ? 'top' : 'center'}
           style={lines && { minHeight: lines * 22 + 24, maxHeight: 280 }}

@@ -9,6 +9,9 @@ import { Words } from '../../components/Words';
 import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useFeedback } from '../../utils/useFeedback';
 
+// What stays in view under the field in use.
+const FIELD_AND_BUTTON = 180;
+
 /** The page before or between sessions: a light card on ink, under the logo. */
 export function InkPage({ title, failure, top, foot, children }) {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ export function InkPage({ title, failure, top, foot, children }) {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <KeyboardAwareScrollView
-        bottomOffset={130}
+        bottomOffset={FIELD_AND_BUTTON}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
       >

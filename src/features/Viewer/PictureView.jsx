@@ -8,6 +8,14 @@ import { usePictureUri } from './usePictureUri';
 import { MOST_ZOOM, ZoomBar } from './ZoomBar';
 
 const FILL = { flex: 1 };
+// Android ends an app that draws a whole 50-megapixel photo, and old phones draw no longer side.
+const MOST_PIXELS = 4096;
+
+/** A picture is decoded for its frame. So the frame is `times` too large, and drawn scaled down. */
+function enlarged(times) {
+  const edge = `${(1 - times) * 50}%`;
+  return { position: 'absolute', top: edge, right: edge, bottom: edge, left: edge };
+}
 
 /** Keeps an enlarged picture from being dragged out of sight. */
 function within(offset, side, scale) {
@@ -18,7 +26,8 @@ function within(offset, side, scale) {
 
 export function PictureView({ file }) {
   const uri = usePictureUri(file.bytes, file.mime);
-  const { width, height } = useWindowDimensions();
+  const { width, height, scale: density } = useWindowDimensions();
+  const times = Math.min(MOST_ZOOM, MOST_PIXELS / density / Math.max(width, height));
   const [zoom, setZoom] = useState(1);
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
@@ -36,15 +45,15 @@ export function PictureView({ file }) {
     transform: [
       { translateX: within(x.get(), width, scale.get()) },
       { translateY: within(y.get(), height, scale.get()) },
-      { scale: scale.get() },
+      { scale: scale.get() / times },
     ],
   }));
 
   return (
     <>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, drag)}>
-        <View className="flex-1 overflow-hidden bg-on-ink p-2" collapsable={false}>
-          <Animated.View style={[FILL, placed]}>
+        <View className="flex-1 overflow-hidden bg-on-ink" collapsable={false}>
+          <Animated.View style={[enlarged(times), placed]}>
             {uri && (
               <Image
                 source={{ uri }}
@@ -52,7 +61,6 @@ export function PictureView({ file }) {
                 accessibilityLabel={file.name}
                 contentFit="contain"
                 cachePolicy="none"
-                allowDownscaling={zoom === 1}
                 style={FILL}
               />
             )}

@@ -33,7 +33,9 @@ export function LockScreen() {
         <Button
           label={t('lock.withPhone')}
           icon="finger-print"
-          onPress={() => lock.unlockWithPhone(t('lock.prompt'))}
+          onPress={() =>
+            lock.unlockWithPhone({ message: t('lock.prompt'), cancel: t('common.cancel') })
+          }
         />
       )}
       <PasswordField

@@ -19,6 +19,7 @@ function AndroidDatePicker(props) {
       positiveButton: { label: labels.confirm },
       negativeButton: { label: labels.cancel },
       onDismiss: () => latest.current.onClose(),
+      onError: () => latest.current.onClose(),
       onValueChange(_event, date) {
         latest.current.onClose();
         latest.current.onPick(dayOf(date));
@@ -44,6 +45,8 @@ function IosDatePicker({ value, min, max, language, dark, labels, onPick, onClos
         {...range}
         mode="date"
         display="inline"
+        // It sets its own width, which can be more than the card leaves it.
+        style={{ alignSelf: 'center' }}
         locale={language}
         themeVariant={dark ? 'dark' : 'light'}
         accentColor={(dark ? colors.dark : colors.light).accent}

@@ -3,5 +3,6 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 /** The phone's own lock: a fingerprint, a face, or its PIN, pattern or passcode. */
 export const owner = {
   canConfirm: async () => (await getEnrolledLevelAsync()) > SecurityLevel.NONE,
-  confirm: async (prompt) => (await authenticateAsync({ promptMessage: prompt })).success,
+  confirm: async ({ message, cancel }) =>
+    (await authenticateAsync({ promptMessage: message, cancelLabel: cancel })).success,
 };

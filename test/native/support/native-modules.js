@@ -5,6 +5,14 @@ import { answerTo, fileAt } from './network';
 
 export const keychain = new Map();
 
+/** Has the file picker give this file next, and returns it. */
+export function offerFile(name, bytes) {
+  const file = fileAt(cached(bytes));
+  const assets = [{ name, size: file.size, uri: file.uri }];
+  nativeModules.ExpoDocumentPicker.getDocumentAsync.mockResolvedValueOnce({ assets });
+  return file;
+}
+
 /** Puts a file where a picker would leave it, and gives its address. */
 export function cached(bytes) {
   const file = fileAt(`file:///mock/cache/${randomUUID()}`);
