@@ -2,6 +2,7 @@
 import { EventEmitter } from 'node:events';
 import { HOUR, MINUTE, SECOND } from '@warkat/rules';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { isStuck } from '../../src/services/Unsent/entry.js';
 import { memoryOffice } from '../support/backends.js';
 import { somePdf } from '../support/files.js';
 import { HeadlessPhone, LOST_REQUEST } from '../support/headless-phone.js';
@@ -109,6 +110,34 @@ test.each([
       await vi.advanceTimersToNextTimerAsync();
     }
     await phone.synced();
+  },
+);
+
+test.each([
+  ['goes by itself once the fault is mended', ({ mend }) => mend(), ['Macet', 'Lancar']],
+  ['can be discarded', ({ phone, id }) => phone.account.desk.discard(id), ['Lancar']],
+])(
+  'a letter that a proxy chokes on is passed after five tries, and %s',
+  async (_end, end, kept) => {
+    const { opsClerk, phone } = await clerkAtInbox();
+    const subjects = async () => (await opsClerk.list('outbox')).map(({ subject }) => subject);
+    const mend = phone.trap(
+      /^POST \/letters$/,
+      (pass, { data }) => (data.includes('Macet') ? { status: 403, data: '<h1>No</h1>' } : pass()),
+      Infinity,
+    );
+    for (const subject of ['Macet', 'Lancar']) await phone.compose().finish({ subject });
+    const [{ id }] = phone.unsent;
+    // So far it may only be the answer that was lost.
+    await phone.account.desk.discard(id);
+    expect([phone.unsent.map(isStuck), await subjects()]).toEqual([[false, false], []]);
+
+    await callsWithin(phone, MINUTE);
+    expect([phone.unsent.map(isStuck), await subjects()]).toEqual([[true], ['Lancar']]);
+
+    await end({ phone, id, mend });
+    await callsWithin(phone, 2 * MINUTE);
+    expect([phone.unsent, await subjects()]).toEqual([[], kept]);
   },
 );
 

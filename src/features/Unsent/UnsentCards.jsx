@@ -6,13 +6,14 @@ import { Card } from '../../components/Card';
 import { Remark } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useConfirm } from '../../context/ConfirmContext';
-import { useAccount } from '../../context/ServicesContext';
+import { useAccount, useOnline } from '../../context/ServicesContext';
 import { isRefusal } from '../../services/Http/failure';
 import {
   contentOf,
   hasTyping,
   isIncoming,
   isSpent,
+  isStuck,
   isWaiting,
   uploadsOf,
 } from '../../services/Unsent/entry';
@@ -82,6 +83,7 @@ function UnsentCard({ entry }) {
   const { desk } = useAccount();
   const { failureText } = useFeedback();
   const confirm = useConfirm();
+  const online = useOnline();
 
   async function giveUp(file) {
     if (await confirm('dropUpload', { name: file.file_name }))
@@ -92,6 +94,7 @@ function UnsentCard({ entry }) {
     <Card className="border border-dashed border-line">
       {entry.receipt && !isWaiting(entry) ? <Receipt entry={entry} /> : <Standing entry={entry} />}
       {entry.refusal && <Remark tone="danger" text={failureText(entry.refusal)} />}
+      {online && isStuck(entry) && <Remark tone="warning" text={t('unsent.stuck')} />}
       {uploadsOf(entry).map((file) => (
         <UploadLine
           key={file.id}

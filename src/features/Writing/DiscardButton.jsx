@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useAccount } from '../../context/ServicesContext';
-import { hasTyping } from '../../services/Unsent/entry';
+import { hasTyping, mayBeDiscarded } from '../../services/Unsent/entry';
 
 /** Going back keeps the work, so this is the one way to be rid of it. */
 export function DiscardButton({ work: { form, entry } }) {
@@ -11,7 +11,7 @@ export function DiscardButton({ work: { form, entry } }) {
   const navigation = useNavigation();
   const { desk } = useAccount();
   const confirm = useConfirm();
-  if (!form.dirty && !hasTyping(entry) && !entry.saved) return null;
+  if (!form.dirty && !mayBeDiscarded(entry)) return null;
 
   async function discard() {
     if (!(await confirm(hasTyping(desk.get(entry.id)) ? 'discardTyping' : 'discardUnsent'))) return;

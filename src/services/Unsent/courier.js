@@ -3,13 +3,10 @@ import { MINUTE, SECOND } from '@warkat/rules';
 import { backoff } from '../../utils/backoff';
 import { inTurn } from '../../utils/inTurn';
 import { asFailure, isRefusal } from '../Http/failure';
-import { isDue, isWaiting } from './entry';
-import { asAccepted, asRefused, asSending, hasMovedOn } from './sending';
+import { isDue, isStuck, isWaiting } from './entry';
+import { asAccepted, asChoked, asRefused, asSending, hasMovedOn } from './sending';
 import { startUploads } from './uploads';
 
-// A pile gets its agenda numbers in order, so a letter that fails holds up those behind it. One that
-// the server or a proxy chokes on does so only this many times.
-const HOLD_UPS = 4;
 const CHOKED = ['server_fault', 'bad_answer'];
 
 /** `on` is `{ letter(letter), secondDraft(), uploaded(letterId, attachment), progress(id, fraction) }`. */
@@ -18,44 +15,37 @@ export function startCourier({ tray, client, device, isOnline, on }) {
   const again = backoff(resume, 5 * SECOND, 2 * MINUTE);
   // Files have a lane of their own, so that the next letter of a pile never waits for scans.
   const uploads = startUploads({ tray, client, device, isOnline, on: { ...on, requeued: resume } });
-  const chokes = new WeakMap();
 
   async function carry(id) {
     // On the disk before it is on the wire, so that a killed app repeats it under the same key.
     await tray.update(id, (current) => asSending(current, device.randomId()));
     const entry = tray.get(id);
+    // A request that is stuck may be discarded during a try.
+    const conclude = (step) => tray.update(id, (now) => (now.sending ? step(now) : now));
     await client.call({ ...entry.sending.request, holds: 'id' }).then(
       (letter) => {
         on.letter(letter);
-        return tray.update(id, (current) => asAccepted(current, letter));
+        return conclude((current) => asAccepted(current, letter));
       },
-      (error) => {
+      async (error) => {
         const failure = asFailure(error);
+        if (CHOKED.includes(failure.code)) await conclude(asChoked);
         if (!isRefusal(failure)) throw failure;
         if (entry.version !== null && hasMovedOn(entry, failure)) on.secondDraft();
-        return tray.update(id, (current) => asRefused(current, failure, device.randomId));
+        return conclude((current) => asRefused(current, failure, device.randomId));
       },
     );
   }
 
-  function mayBePassed(id, failure) {
-    if (!CHOKED.includes(failure.code)) return false;
-    const { sending } = tray.get(id);
-    return chokes.set(sending, (chokes.get(sending) ?? 0) + 1).get(sending) > HOLD_UPS;
-  }
-
   async function carryAll() {
     const failed = new Set();
-    const next = () =>
-      isOnline() && tray.all().find((entry) => isDue(entry) && !failed.has(entry.id));
-    for (let entry = next(); entry; entry = next()) {
-      try {
-        await carry(entry.id);
-      } catch (failure) {
-        failed.add(entry.id);
-        if (!mayBePassed(entry.id, failure)) break;
-      }
+    // A pile gets its agenda numbers in order, so only a letter that is stuck may be passed.
+    function next() {
+      const entry = tray.all().find((due) => isDue(due) && !(failed.has(due.id) && isStuck(due)));
+      return isOnline() && !failed.has(entry?.id) && entry;
     }
+    for (let entry = next(); entry; entry = next())
+      await carry(entry.id).catch(() => failed.add(entry.id));
     if (failed.size) again.failed();
     else if (isOnline()) again.succeeded();
   }

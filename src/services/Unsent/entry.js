@@ -8,6 +8,7 @@
 //   typed          { values, removedIds }: what is in the form. It stays on the phone.
 //   saved          the same, once the user has saved: waiting for its turn
 //   sending        a request that may have reached the server. It is repeated unchanged until answered.
+//                  Its `chokes` count the times that the server, or a proxy, has failed on it.
 //   files          { id, blob, file_name, size_bytes, mime, stage, letterId, failure }, sealed on the
 //                  phone. The stage goes from typed to saved to announced, and then the file is
 //                  uploaded to the letter on which it was announced.
@@ -19,6 +20,8 @@
 //   receipt        what the server gave for a confidential letter, until the user has seen it
 import { isRegistered } from '@warkat/rules';
 import { changesIn, same } from '../../utils/records';
+
+const CHOKES_BORNE = 4;
 
 export const newEntry = ({ id, letterId, version = null, values }) => ({
   id,
@@ -49,6 +52,7 @@ export const hasTyping = (entry) =>
   entry.pages.length > 0 ||
   entry.files.some(({ stage }) => stage === 'typed');
 export const isWaiting = (entry) => Boolean(entry.sending ?? entry.saved);
+export const isStuck = (entry) => entry.sending?.chokes > CHOKES_BORNE;
 export const isDue = (entry) => isWaiting(entry) && !entry.refusal;
 export const isSpent = (entry) =>
   !hasTyping(entry) &&
@@ -83,7 +87,9 @@ export function withoutFile(entry, id) {
   return withTyping(entry, { removedIds: [...new Set([...contentOf(entry).removedIds, id])] });
 }
 
-/** Throws away the newest layer of work: the typing or, if there is none, what is saved but unsent. */
+export const mayBeDiscarded = (entry) => hasTyping(entry) || Boolean(entry.saved) || isStuck(entry);
+
+/** Throws away the newest layer of work: the typing or, if there is none, what is unsent or stuck. */
 export function withoutNewestWork(entry) {
   if (hasTyping(entry))
     return {
@@ -92,12 +98,8 @@ export function withoutNewestWork(entry) {
       pages: [],
       files: entry.files.filter(({ stage }) => stage !== 'typed'),
     };
-  return {
-    ...entry,
-    saved: null,
-    refusal: null,
-    files: entry.files.filter((file) => file.stage === 'announced' || isOnItsWay(entry, file)),
-  };
+  const left = { ...entry, saved: null, refusal: null, ...(isStuck(entry) && { sending: null }) };
+  return withoutFiles(left, (file) => file.stage !== 'announced' && !isOnItsWay(left, file));
 }
 
 /** A save that changes nothing is not sent: it would add an event, or make a second draft of nothing. */

@@ -44,6 +44,11 @@ export function asSending(entry, key) {
   };
 }
 
+export const asChoked = (entry) => ({
+  ...entry,
+  sending: { ...entry.sending, chokes: (entry.sending.chokes ?? 0) + 1 },
+});
+
 export function asAccepted(entry, letter) {
   const { sending, letterId } = entry;
   const { number, agenda_number, receipt } = letter;
