@@ -26,6 +26,9 @@ function slowSocket(network) {
   });
 }
 
+const SILENCE = (_pass, { signal }) =>
+  new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+
 const showInbox = (phone) => [
   phone.watch('counts'),
   phone.watch('letters', { box: 'inbox', filter: 'all' }),
@@ -82,6 +85,22 @@ test('a signal costs three calls, and the lists not on screen follow within ten 
   });
   expect(await callsWithin(phone, 10 * MINUTE)).toEqual({ 'GET /units': 1, 'GET /letters': 5 });
   expect(await phone.account.letters.readList({ box: 'inbox', filter: 'unread' })).toHaveLength(2);
+});
+
+test('a line that dies without a word shows as offline within 25 seconds, and a slow one never', async () => {
+  const { letter, phone } = await clerkAtInbox();
+  const after = (time) => (pass) => new Promise((resolve) => setTimeout(resolve, time)).then(pass);
+  async function isOnlineAfter(time, line) {
+    const mend = phone.trap(/./, line, Infinity);
+    phone.socket.emit('letter', letter);
+    await callsWithin(phone, time);
+    mend();
+    return phone.state.session.online;
+  }
+  for (let seconds = 0; seconds < 40; seconds++)
+    expect(await isOnlineAfter(SECOND, after(15 * SECOND))).toBe(true);
+  await callsWithin(phone, MINUTE);
+  expect(await isOnlineAfter(25 * SECOND, SILENCE)).toBe(false);
 });
 
 test('a trip to the camera costs nothing', async () => {

@@ -26,6 +26,9 @@ const timeToDrain = (size) => PATIENCE + Math.min(size / 10_000, 100) * SECOND;
 // A phone sends a whole file before it reads the 401, so from this size on the token is tried first.
 const LARGE_FILE = 100_000;
 
+// A weak line mostly dies without a word, so it is looked into before a call has run out of time.
+const DOUBT_AFTER = 4 * SECOND;
+
 function lendCopy(device, file) {
   try {
     return device.lend(file);
@@ -36,7 +39,7 @@ function lendCopy(device, file) {
 
 /**
  * `credentials` is `{ current(), renewed(session), expired() }`, or absent before sign-in.
- * `watcher` hears `answered()` or `silent()` after each call. Calls throw failures (see failure.js).
+ * `watcher` hears whether the server has `answered()` or is `silent()`. Calls throw failures (see failure.js).
  */
 export function createClient({ address, adapter = 'xhr', device, credentials, watcher }) {
   const http = axios.create({ baseURL: address, adapter, validateStatus: null });
@@ -103,7 +106,10 @@ export function createClient({ address, adapter = 'xhr', device, credentials, wa
    * `request` is `{ method, url, params, data, headers, holds }`. `holds` names a field that the
    * server's answer has, for where it would do harm to believe a stranger's JSON.
    */
-  const call = ({ holds, ...request }) => signedIn(json(request), { holds });
+  function call({ holds, ...request }) {
+    const doubt = setTimeout(() => watcher?.silent(), DOUBT_AFTER);
+    return signedIn(json(request), { holds }).finally(() => clearTimeout(doubt));
+  }
   const cutCalls = () => underWay.forEach((controller) => controller.abort());
 
   return {
