@@ -13,20 +13,23 @@ const COMMANDS = {
   check: { usage: '[DIR]', load: () => import('./commands/check.js') },
 };
 
+function explain(error) {
+  const words = error.message || error.code;
+  if (isDatabaseAway(error)) return `PostgreSQL cannot be reached at DATABASE_URL: ${words}`;
+  // An error with a code comes from PostgreSQL, the system or the arguments, and explains itself.
+  return error instanceof OperatorError || error.code ? words : error.stack;
+}
+
 const [name = 'serve', ...args] = process.argv.slice(2);
 
 try {
   if (!Object.hasOwn(COMMANDS, name)) {
-    const lines = Object.entries(COMMANDS).map(
-      ([command, { usage }]) => `  npm run server -- ${command} ${usage}`,
-    );
+    const lines = Object.entries(COMMANDS).map(([command, { usage }]) => `  ${command} ${usage}`);
     throw new OperatorError(['The commands are:', ...lines].join('\n'));
   }
   const { run } = await COMMANDS[name].load();
   await run(args, process.env);
 } catch (error) {
-  // An error with a code comes from PostgreSQL, the system or the arguments, and explains itself.
-  const isPlain = error instanceof OperatorError || error.code || isDatabaseAway(error);
-  console.error(isPlain ? error.message || error.code : error.stack);
+  console.error(explain(error));
   process.exit(1);
 }

@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { number, object, string, ValidationError } from 'yup';
 import { OperatorError } from './commands/operator-error.js';
 import { proxiesIn } from './http/transport.js';
@@ -11,13 +12,20 @@ const suits = (use) => (value) => {
   }
 };
 const isTimeZone = suits((timeZone) => new Intl.DateTimeFormat('en', { timeZone }));
+const isDatabase = suits((connectionString) => new pg.Client({ connectionString }));
 // A bare / ? or # in a password ends the host early, and the username would be taken for the host.
 const isMailServer = suits((url) => /^smtps?:\/\/[^/?#]+\/?(\?[^@#]*)?$/.test(new URL(url).href));
 
 const count = () => number().typeError('${path} must be a number.').integer().min(0);
 
 const schema = object({
-  DATABASE_URL: string().required("Set DATABASE_URL to PostgreSQL's address."),
+  DATABASE_URL: string()
+    .required("Set DATABASE_URL to PostgreSQL's address.")
+    .test(
+      'database',
+      'DATABASE_URL must be a postgresql:// address, with the marks in its password percent-encoded, and any file that it names must be readable.',
+      isDatabase,
+    ),
   FILES_DIR: string().required('Set FILES_DIR to the folder for attachments.'),
   HOST: string().default('0.0.0.0'),
   PORT: count().max(65535).default(8443),

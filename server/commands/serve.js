@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
+import { access, constants, readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
 import { buildApp } from '../app.js';
 import { openDatabase } from '../database/database.js';
@@ -28,6 +28,19 @@ async function readCertificate({ TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }) {
   );
 }
 
+/** The operator hears of a closed folder now, and not from the first clerk who uploads. */
+async function openWritableStore(folder) {
+  try {
+    const files = await openFileStore(folder);
+    await access(folder, constants.W_OK);
+    return files;
+  } catch (error) {
+    throw new OperatorError(
+      `FILES_DIR must name a folder that Warkat may write to: ${error.message}`,
+    );
+  }
+}
+
 export async function run(_args, env) {
   const settings = readSettings(env);
   const tls = await readCertificate(settings);
@@ -36,7 +49,7 @@ export async function run(_args, env) {
   await migrate(database);
   const app = await buildApp({
     database,
-    files: await openFileStore(settings.FILES_DIR),
+    files: await openWritableStore(settings.FILES_DIR),
     mailer: settings.SMTP_URL && openMailer(settings),
     textReader: openTextReader(),
     timeZone: settings.TIME_ZONE,

@@ -4,6 +4,7 @@ import https from 'node:https';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { Person } from '../../dev/person.js';
+import { readSettings } from '../../server/settings.js';
 import { certificateFor } from '../support/certificates.js';
 import { bareStorage, runSql } from '../support/database.js';
 import { anotherServer, halfUpload, liveSocket, officeOfToday } from '../support/network.js';
@@ -85,12 +86,26 @@ test('a wrong setting or command is explained, and nothing is served', async () 
     fails(serve({ TRUST_PROXY: '' }), 'HTTPS only'),
     fails(serve({ TLS_CERT_FILE: notes }), 'TLS_KEY_FILE'),
     fails(serve({ TLS_CERT_FILE: notes, TLS_KEY_FILE: notes }), 'TLS_CERT_FILE'),
-    fails(serve({ TRUST_PROXY: 'true' }), 'TRUST_PROXY'),
     fails(serve({ DATABASE_URL: '' }), 'DATABASE_URL'),
-    fails(serve({ TIME_ZONE: 'WIB' }), 'TIME_ZONE'),
-    fails(serve({ SMTP_URL: 'smtp://surat:2024#polda@127.0.0.1' }), 'percent-encoded'),
+    fails(
+      serve({ DATABASE_URL: `postgresql:///warkat?host=${storage.folder}` }),
+      'cannot be reached at DATABASE_URL',
+    ),
+    fails(serve({ FILES_DIR: notes }), 'FILES_DIR'),
     fails(runCommand(storage, ['help']), 'create-admin --username'),
   ]);
+});
+
+test.each([
+  ['DATABASE_URL', 'postgresql://warkat:kata#sandi@127.0.0.1/warkat'],
+  ['SMTP_URL', 'smtp://surat:2024#polda@127.0.0.1'],
+  ['SMTP_URL', 'smtp://surat:2024/polda@127.0.0.1'],
+  ['SMTP_URL', '127.0.0.1:25'],
+  ['TIME_ZONE', 'WIB'],
+  ['TRUST_PROXY', 'true'],
+])('%s=%s is refused by name', (name, value) => {
+  const sound = { DATABASE_URL: 'postgresql://warkat@/warkat?host=/run', FILES_DIR: 'files' };
+  expect(() => readSettings({ ...sound, [name]: value })).toThrow(new RegExp(`^${name} must.*$`));
 });
 
 test('behind a proxy the server answers only what came through it over HTTPS', async () => {
