@@ -1,3 +1,4 @@
+import { readXlsx } from 'hucre/xlsx';
 import { expect, test, vi } from 'vitest';
 import { overHttp } from '../../dev/person.js';
 import { office } from '../support/office.js';
@@ -18,6 +19,19 @@ test("users' text is text in the spreadsheet", async () => {
   ]);
   for (const { t, z, f } of cells) expect({ t, z, f }).toEqual({ t: 's', z: '@' });
   expect(sheet.B2).toMatchObject({ t: 'n', w: '03/01/2024' });
+});
+
+test('a long letter number fits its column, and a summary shows its first line', async () => {
+  const { logClerk } = await office();
+  const number = 'R/ND-2766-b/XII/WAS.2.4/2022/Divpropam';
+  await logClerk.registerLetter({ number, summary: 'Baris satu\nBaris dua' });
+
+  const { sheets } = await readXlsx(await logClerk.get('/agenda.xlsx'), { readStyles: true });
+  expect(sheets[0].columns[3].width).toBeGreaterThan(number.length);
+  expect(sheets[0].cells.get('1,8').style.alignment).toEqual({
+    horizontal: 'left',
+    vertical: 'top',
+  });
 });
 
 test('a confidential letter exports without its summary, and for a clerk as a number and a date', async () => {

@@ -11,22 +11,22 @@ const text = (header, width, read) => ({
   numFmt: '@',
   read: (entry) => literal(read(entry)),
 });
-const number = (header) => ({ header, width: 14, read: (entry) => entry.agenda_number });
+const number = (header) => ({ header, width: 15, read: (entry) => entry.agenda_number });
 
 const date = (header, read) => ({
   header,
-  width: 16,
+  width: 17,
   numFmt: 'dd/mm/yyyy',
   read: (entry) => (read(entry) ? new Date(read(entry)) : null),
 });
 
-const sender = text('Pengirim', 34, (entry) => (entry.incoming ? entry.party : null));
-const addressee = text('Kepada', 34, (entry) => (entry.incoming ? null : entry.party));
+const sender = text('Pengirim', 45, (entry) => (entry.incoming ? entry.party : null));
+const addressee = text('Kepada', 45, (entry) => (entry.incoming ? null : entry.party));
 const received = date('Tanggal Diterima', (entry) => entry.incoming && entry.day);
 const written = date('Tanggal Surat', (entry) => (entry.incoming ? entry.letter_date : entry.day));
-const letterNumber = text('Nomor Surat', 32, (entry) => entry.number);
+const letterNumber = text('Nomor Surat', 44, (entry) => entry.number);
 const content = [
-  text('Perihal', 60, (entry) => entry.subject),
+  text('Perihal', 75, (entry) => entry.subject),
   text('Klasifikasi', 12, (entry) => CLASSIFICATION_WORDS[entry.classification]),
   text('Derajat', 15, (entry) => PRIORITY_WORDS[entry.priority]),
   text('Isi Ringkas', 60, (entry) => entry.summary),
