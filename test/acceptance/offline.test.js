@@ -236,7 +236,7 @@ test('an upload that stalls is given up after 20 seconds, and one that still mov
   await clerk.hand('Attach a file', somePdf('besar', 2_000_000));
   await clerk.sees('scan.pdf');
   await clerk.context.route('**/attachments', () => {});
-  await clerk.tap('Save draft');
+  await Promise.all([clerk.page.waitForRequest('**/attachments'), clerk.tap('Save draft')]);
   await clerk.sees('Timeline');
   await clerk.sees(/Uploading 0%$/);
   await clock.fastForward(20_000);
