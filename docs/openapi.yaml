@@ -1345,7 +1345,7 @@ components:
         invitation: { enum: [shown, mailed, mail_failed, mail_queued] }
         mail_fault:
           enum: [no_answer, encryption, login, address, refused]
-          description: Why the mail failed.
+          description: Only when `mail_failed`.
         activation_code:
           type: string
           description: Only when `shown`, on a server with no `SMTP_URL`.
