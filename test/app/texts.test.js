@@ -48,3 +48,16 @@ test('every text that the app asks for by name exists', () => {
   expect(keys.length).toBeGreaterThan(100);
   expect(lacking(keys)).toEqual([]);
 });
+
+test.each([
+  ['using.md', en],
+  ['panduan.md', id],
+])('%s names only labels that the app shows', (name, texts) => {
+  const guide = readFileSync(new URL(`../../docs/${name}`, import.meta.url), 'utf8');
+  const named = [...guide.replaceAll('\n', ' ').matchAll(/\b_(.+?)_\b/g)].flatMap(([, path]) =>
+    path.split(' → '),
+  );
+  const shown = entriesOf(texts).map(([, text]) => text);
+  expect(named.length).toBeGreaterThan(30);
+  expect(named.filter((label) => !shown.includes(label))).toEqual([]);
+});
