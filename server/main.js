@@ -13,13 +13,6 @@ const COMMANDS = {
   check: { usage: '[DIR]', load: () => import('./commands/check.js') },
 };
 
-function explain(error) {
-  const words = error.message || error.code;
-  if (isDatabaseAway(error)) return `PostgreSQL cannot be reached at DATABASE_URL: ${words}`;
-  // An error with a code comes from PostgreSQL, the system or the arguments, and explains itself.
-  return error instanceof OperatorError || error.code ? words : error.stack;
-}
-
 const [name = 'serve', ...args] = process.argv.slice(2);
 
 try {
@@ -30,6 +23,8 @@ try {
   const { run } = await COMMANDS[name].load();
   await run(args, process.env);
 } catch (error) {
-  console.error(explain(error));
+  // An error with a code comes from PostgreSQL, the system or the arguments, and explains itself.
+  const isPlain = error instanceof OperatorError || error.code || isDatabaseAway(error);
+  console.error(isPlain ? error.message || error.code : error.stack);
   process.exit(1);
 }

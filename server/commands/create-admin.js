@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 import { LIMITS } from '@warkat/rules';
-import { openDatabase } from '../database/database.js';
 import { migrate } from '../database/migrate.js';
 import { appointAdmin } from '../features/admin/users.js';
 import { readSettings } from '../settings.js';
 import { OperatorError } from './operator-error.js';
+import { reachDatabase } from './storage.js';
 
 const text = { type: 'string' };
 
@@ -15,7 +15,7 @@ export async function run(args, env) {
   }).values;
   if (!username || !name || !email)
     throw new OperatorError('create-admin needs --username, --name and --email.');
-  const database = openDatabase(readSettings(env, ['FILES_DIR']).DATABASE_URL);
+  const database = await reachDatabase(readSettings(env, ['FILES_DIR']));
   try {
     await migrate(database);
     const code = await appointAdmin(database, { username, full_name: name, email }, new Date());

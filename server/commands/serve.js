@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { access, constants, readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
 import { buildApp } from '../app.js';
-import { openDatabase } from '../database/database.js';
 import { migrate } from '../database/migrate.js';
 import { openMailer } from '../features/admin/mailer.js';
 import { openFileStore } from '../features/attachments/file-store.js';
 import { openTextReader } from '../features/file-text/reader.js';
 import { readSettings } from '../settings.js';
 import { OperatorError } from './operator-error.js';
+import { reachDatabase } from './storage.js';
 
 async function readCertificate({ TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }) {
   if (TLS_CERT_FILE && TLS_KEY_FILE) {
@@ -45,7 +45,7 @@ export async function run(_args, env) {
   const settings = readSettings(env);
   const tls = await readCertificate(settings);
   const stopAsked = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  const database = openDatabase(settings.DATABASE_URL);
+  const database = await reachDatabase(settings);
   await migrate(database);
   const app = await buildApp({
     database,

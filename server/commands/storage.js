@@ -3,12 +3,23 @@ import { openDatabase } from '../database/database.js';
 import { readSettings } from '../settings.js';
 import { OperatorError } from './operator-error.js';
 
+/** Connects once first, since pg's own words for a wrong address or certificate name no setting. */
+export async function reachDatabase({ DATABASE_URL }) {
+  const database = openDatabase(DATABASE_URL);
+  await database
+    .withClient(() => {})
+    .catch(({ message, code }) => {
+      throw new OperatorError(`PostgreSQL cannot be reached at DATABASE_URL: ${message || code}`);
+    });
+  return database;
+}
+
 /** Runs `work({ database, folder })` on the database and the attachments that the settings name. */
 export async function withStorage(env, work) {
-  const { DATABASE_URL, FILES_DIR } = readSettings(env);
-  const database = openDatabase(DATABASE_URL);
+  const settings = readSettings(env);
+  const database = await reachDatabase(settings);
   try {
-    return await work({ database, folder: FILES_DIR });
+    return await work({ database, folder: settings.FILES_DIR });
   } finally {
     await database.close();
   }

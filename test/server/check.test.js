@@ -1,8 +1,9 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { problemWith } from '../../server/features/backup/files.js';
 import { busyOffice, flipByte } from '../support/backups.js';
-import { runSql } from '../support/database.js';
+import { bareStorage, runSql } from '../support/database.js';
 import { halfUpload, listen } from '../support/network.js';
 import { office, somePdf } from '../support/office.js';
 import { fails, filesIn, refused, soon, succeeds } from '../support/outcomes.js';
@@ -32,6 +33,14 @@ test('check finds one flipped byte, a missing file and a stray one', async () =>
     `Missing file: ${missing} (letter ${scans[1].letter_id})`,
     `Orphan file: ${stray}`,
   ]);
+});
+
+test('a file that cannot be opened is a finding, and does not end the search for others', async () => {
+  const { folder } = await bareStorage();
+  const file = path.join(folder, 'scan');
+  // Unlike a wrong owner, a link to itself also stops root.
+  await symlink(file, file);
+  expect(await problemWith(file, 'any checksum')).toBe(`Unreadable file: ${file}`);
 });
 
 test('check finds gaps in numbers, but not a recorded raise', async () => {

@@ -45,7 +45,7 @@ export async function problemWith(file, expected, measure = checksumOf) {
     return (await measure(file)) === expected ? undefined : `Damaged file: ${file}`;
   } catch (error) {
     if (error.code === 'ENOENT' && error.path === file) return `Missing file: ${file}`;
-    if (error.syscall === 'read') return `Unreadable file: ${file}`;
+    if (error.syscall === 'read' || error.path === file) return `Unreadable file: ${file}`;
     throw error;
   }
 }
