@@ -62,9 +62,11 @@ export function labelColumns(upper, lower = []) {
 /** `places` is `{ field: column index }`; `twice` is a header that two columns share, if there is one. */
 export function placeFields(columns, labels, fits) {
   const places = {};
+  const present = new Set(labels.flatMap(({ keys }) => keys));
   let twice;
 
   function place(field, name, accepts) {
+    if (!present.has(name)) return false;
     for (const rank of [0, 1]) {
       const found = [...labels.keys()].filter(
         (index) =>
