@@ -1,7 +1,7 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { buildScanPdf } from '../../src/features/Scan/buildScanPdf.js';
+import { readPdf } from '../support/pdf-text.js';
 
 async function photo(shade) {
   const size = { width: 707, height: 1000 };
@@ -19,10 +19,8 @@ test('thirty photos become thirty A4 pages, in order, untouched and with little 
   const photoBytes = pages.reduce((sum, { bytes }) => sum + bytes.length, 0);
   expect(file.length - photoBytes).toBeLessThan(30 * 1024);
 
-  const pdf = await getDocument({ data: new Uint8Array(file) }).promise;
-  expect(pdf.numPages).toBe(30);
-  expect((await pdf.getPage(30)).view.map(Math.round)).toEqual([0, 0, 595, 842]);
-  await pdf.destroy();
+  const sizes = (await readPdf(file)).pages.map(({ size }) => size);
+  expect(sizes).toEqual(Array(30).fill([210, 297]));
 });
 
 test('a scan with no page, or with a page that is no JPEG, is refused', async () => {

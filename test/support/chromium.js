@@ -10,6 +10,7 @@ const UNWANTED = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'WebUIReloadButton',
+  'SpareRendererForSitePerProcess',
   'AimEnabled',
   'NetworkTimeServiceQuerying',
   'PreconnectToSearch',
