@@ -43,4 +43,6 @@ globalThis.XMLHttpRequest = StandInRequest;
 // Hermes has none of these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'])
   delete Intl[name];
+// React's development build takes a stack for each element, and Jest makes those 100 frames deep.
+Error.stackTraceLimit = 10;
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://warkat.invalid';

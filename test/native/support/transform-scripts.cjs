@@ -3,7 +3,8 @@ const { createTransformer } = require('babel-jest');
 const { transformSync } = require('esbuild');
 
 // Under Jest these need none of Babel's plugins, and esbuild is many times quicker.
-const PLAIN = /node_modules.(react-native-reanimated|@react-navigation|immer|react-redux)\b/;
+const PLAIN =
+  /node_modules.(react-native-reanimated|@react-navigation|immer|react-redux|react-native-(css-interop|screens|toast-message)|@react-native-async-storage|expo.virtual)\b/;
 const quickly = (source, file) => ({
   code: transformSync(source, {
     loader: /\.(tsx?)$/.exec(file)?.[1] ?? 'jsx',
