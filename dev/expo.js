@@ -6,8 +6,8 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
-// Expo is to call no one. The last of these stops its download of a debugger.
-const QUIET = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+// Expo is to call no one.
+const QUIET = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 // Metro's cache has one name for all of a machine's users, and only the first can write to it.
 const TMPDIR = path.join(tmpdir(), `warkat-expo-${userInfo().username}`);
 mkdirSync(TMPDIR, { recursive: true });

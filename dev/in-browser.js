@@ -23,7 +23,7 @@ async function build(metro) {
 export async function showInBrowser(project, server) {
   console.log('Building the app; the first time takes a minute…');
   const metroPort = await getPort();
-  const env = { EXPO_PUBLIC_SERVER_URL: API_PATH, BROWSER: 'none' };
+  const env = { EXPO_PUBLIC_SERVER_URL: API_PATH, EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
   endTogether(
     runExpo(project, ['start', '--localhost', '--port', metroPort], {
       env,

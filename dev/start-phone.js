@@ -15,5 +15,6 @@ console.log(
   `The server is at ${address}. Set HOST if the phone needs another address.\n\n${LOGINS}\n`,
 );
 // Left to itself, Expo might put another of the computer's addresses into the code.
+// Headless, as for a browser, it would download no debugger, but show no code either.
 const env = { EXPO_PUBLIC_SERVER_URL: address, REACT_NATIVE_PACKAGER_HOSTNAME: host };
 endTogether(runExpo('phone', ['start', '--go'], { env }), server.stop);
