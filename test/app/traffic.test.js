@@ -1,30 +1,14 @@
 // What the app asks of a slow line. Time is faked throughout, so the in-memory stand-in answers.
-import { EventEmitter } from 'node:events';
 import { HOUR, MINUTE, SECOND } from '@warkat/rules';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { isStuck } from '../../src/services/Unsent/entry.js';
 import { memoryOffice } from '../support/backends.js';
 import { somePdf } from '../support/files.js';
 import { HeadlessPhone, LOST_REQUEST } from '../support/headless-phone.js';
+import { slowSocket } from '../support/slow-socket.js';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
-
-/** Connects half a second after it is asked to, unless the network is `blocking` sockets. */
-function slowSocket(network) {
-  const socket = new EventEmitter();
-  let timer;
-  return Object.assign(socket, {
-    connect() {
-      if (!network.blocking)
-        timer = setTimeout(() => socket.emit('connect', (socket.connected = true)), 500);
-    },
-    disconnect() {
-      clearTimeout(timer);
-      return Object.assign(socket, { connected: false });
-    },
-  });
-}
 
 const SILENCE = (_pass, { signal }) =>
   new Promise((_resolve, reject) => signal.addEventListener('abort', reject));

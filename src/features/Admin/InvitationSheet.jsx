@@ -8,7 +8,7 @@ import { SheetBody, sheetOf } from '../../components/Sheet';
 import { Words } from '../../components/Words';
 import { useAccount } from '../../context/ServicesContext';
 
-export const INVITATION_TONES = { shown: 'info', mailed: 'accent', mail_failed: 'danger' };
+const INVITATION_TONES = { shown: 'info', mailed: 'accent', mail_failed: 'danger' };
 
 /** Makes the function that opens the phone's mail app with an invitation ready to send. */
 export function useWriteInvitation() {
