@@ -58,6 +58,33 @@ test('a search pages through exactly what its list holds of it, in the same orde
   }
 });
 
+test('a letter far down its list is found in whichever box it lies, and by its category and party', async () => {
+  const { database, opsHead, logHead, category, travelTo } = await office();
+  const to = [logHead.unit];
+  const draft = await opsHead.draftLetter({ to, body: 'Pawai' });
+  const sent = await opsHead.sendLetter({ to, body: 'Pawai' });
+  const late = await logHead.registerLetter({ summary: 'Pawai', letter_date: '2019-05-02' });
+  await travelTo('2025-06-02T03:00:00Z');
+  await Promise.all(Array.from({ length: 100 }, () => opsHead.sendLetter({ to })));
+  const find = async (head, box, more) => ids(await head.list(box, { q: 'pawai', ...more }));
+  const fileAll = (at, id) =>
+    database.all(
+      sql`update copies set archived_at = ${at}, category_id = ${id} where state = 'sent'`,
+    );
+
+  await fileAll(new Date(A_WORKDAY), category.id);
+  const category_id = category.id;
+  expect(await find(logHead, 'archive', { category_id })).toEqual(ids([sent, late]));
+  expect(await find(logHead, 'archive', { unit_id: opsHead.unit_id })).toEqual([sent.id]);
+  expect(await find(opsHead, 'archive', { category_id, unit_id: logHead.unit_id })).toEqual([
+    sent.id,
+  ]);
+
+  await fileAll(null, null);
+  expect(await find(logHead, 'inbox')).toEqual(ids([late, sent]));
+  expect(await find(opsHead, 'outbox', { unit_id: logHead.unit_id })).toEqual(ids([sent, draft]));
+});
+
 test('letters of one instant each appear once, while more arrive between the pages', async () => {
   const { logClerk } = await office({ clock: () => new Date(A_WORKDAY) });
   const register = (count, fields) =>

@@ -1,6 +1,7 @@
-import { HOUR } from '@warkat/rules';
+import { HOUR, SECOND } from '@warkat/rules';
 import { access } from '../../http/access.js';
 import { sweepFiles } from '../attachments/sweep.js';
+import { mergePendingKeys } from '../search/pending-keys.js';
 import { approveLetter, returnLetter, submitLetter, takeLetterBack } from './approval.js';
 import { deleteDraft } from './drafts.js';
 import { archiveLetter, markRead, recordSharing, unarchiveLetter } from './filing.js';
@@ -45,5 +46,6 @@ export async function letterRoutes(app) {
   app.post('/letters/:id/unarchive', member, unarchiveLetter);
   app.post('/letters/:id/share', member, recordSharing);
 
+  app.every(SECOND, () => mergePendingKeys(app.database));
   app.every(HOUR, () => dropOldRetryKeys(app.database, app.time().now));
 }

@@ -22,16 +22,21 @@ const oldestDay = (holds, day) =>
 
 const indexKeys = sql`(shelves || runs_of(heading || ' ' || agenda_numbers) || words)`;
 
+/** The shelves of a stretch. The other party to an archived letter has a copy of it on a shelf too. */
+const listShelves = ({ box, category_id, unit_id }) => sql`(
+  select concat_ws('&',
+    '(' || string_agg(distinct (shelves_of(me.unit_id, ${box}, edge))[stretch.shelf], '|') || ')',
+    key_of(me.unit_id) || key_of(${category_id}), key_of(${box === 'archive' ? unit_id : null}))::tsquery
+  from (values (stretch.first), (stretch.last)) edges (edge))`;
+
 /**
  * The letters of a stretch that the index cannot rule out, a day to a row, newest first. With the
  * shelves as a condition of their own, the scan skips to their first letter and ends at their last.
  */
-const indexedDays = sql`
+const indexedDays = (query) => sql`
   select day, array_agg(letter_id) as ids
   from (select letter_id, unnest(days) as day from letter_texts
-        where ${indexKeys} @@ (
-            select string_agg(distinct (shelves_of(me.unit_id, edge))[stretch.shelf], '|')::tsquery
-            from (values (stretch.first), (stretch.last)) edges (edge))
+        where ${indexKeys} @@ ${listShelves(query)}
           and ${indexKeys} @@ (select search_keys(pieces, words) from asked)) indexed
   where day between stretch.first and stretch.last group by day order by day desc`;
 
@@ -41,7 +46,7 @@ const indexedDays = sql`
  * looked up no further back than the page needs. PostgreSQL runs these steps in the order written;
  * `offset 0` keeps it from rearranging them, and one plan serves every word.
  */
-const matchingCopies = ({ newest, holds, listed, day }) => sql`
+const matchingCopies = (query, { newest, holds, listed, day }) => sql`
   with newest as (${newest(sql`limit ${TRIED_FIRST}`)})
   select * from (
     select * from newest
@@ -49,7 +54,7 @@ const matchingCopies = ({ newest, holds, listed, day }) => sql`
     select c.*
     from (select ${day} as day, c.position from newest c offset ${TRIED_FIRST} - 1) tried,
       lateral (${stretchesBefore(sql`tried.day`, oldestDay(holds, day))}) stretch,
-      lateral (${indexedDays}) found, lateral (
+      lateral (${indexedDays(query)}) found, lateral (
         select c.* from (select unnest(found.ids) as id) letter,
           lateral (select * from copies where letter_id = letter.id and unit_id = me.unit_id offset 0) c
         where ${day} = found.day and (${day}, c.position) < (tried.day, tried.position) and ${listed}
@@ -62,6 +67,6 @@ export function searchPage(query, today) {
   const columns = sql`, ${reason} as match`;
   const page = isTaskFilter(query)
     ? tasksPage(query, today, { also: copyMatches, columns })
-    : boxPage(query, today, { pick: matchingCopies, columns });
+    : boxPage(query, today, { pick: (list) => matchingCopies(query, list), columns });
   return sql`(with ${asking(query.q)} select ${page})`;
 }
