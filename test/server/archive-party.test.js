@@ -25,6 +25,7 @@ test('the archive pages through the exchange with one unit, both ways, in its ow
     {},
     { year: 2024 },
     { from: '2024-12-31', direction: 'internal' },
+    { category_id: category.id },
     { q: 'a' },
   ]) {
     const expected = (await opsHead.list('archive', filter)).filter(({ id }) => exchanged.has(id));

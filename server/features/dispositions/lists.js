@@ -22,8 +22,9 @@ const leads = sql`(me.role = 'head' or (me.acting and not c.confidential))`;
 
 /** A user holds the tasks given to them in their present unit and, as a head, those given to it. */
 const holders = sql`(select me.id union all select me.unit_id where me.role = 'head' or me.acting) holder (id)`;
-const isMine = (d) => sql`(
-  (${d}.holder_id = me.id and ${d}.from_unit_id = me.unit_id) or (${d}.holder_id = me.unit_id and ${leads}))`;
+// As an OR, this would lead the planner to read and sort all of a holder's tasks for one page.
+const isMine = (d) =>
+  sql`case ${d}.holder_id when me.id then ${d}.from_unit_id = me.unit_id when me.unit_id then ${leads} end`;
 
 /** The tasks `d` of `holder` with their copies `c`; of several on one letter, the foremost. */
 function heldTasks(filter, today) {

@@ -60,20 +60,26 @@ function readPlace(cursor) {
   return { day, position };
 }
 
+const walk = ({ listed, order }, limit, ...also) =>
+  sql`select * from copies c where ${allOf(listed, ...also)} ${order} ${limit}`;
+
+const byWayOfTheirCopies = (query, { listed, start }, limit) => sql`
+  select c.* from copies theirs, lateral (
+    select * from copies where letter_id = theirs.letter_id and unit_id = me.unit_id and not incoming offset 0) c
+  where theirs.incoming and theirs.unit_id = ${query.unit_id} and theirs.origin_unit_id = me.unit_id
+    and ${allOf(writtenIn(query, raw('theirs.letter_date')), start && sql`theirs.letter_date <= ${start.day}`, listed)}
+  order by theirs.letter_date desc, c.position desc ${limit}`;
+
 /**
  * The archive's exchange with one unit, without a walk through all the rest: what came from there,
- * and what went there, which is found by way of that unit's copies. A category narrows more.
+ * and what went there, which is found by way of that unit's copies unless a category narrows more.
  */
-const newestWithParty = (query, start, { listed, order }, limit) => sql`
+const newestWithParty = (query, list, limit) => sql`
   select * from (
-    (select * from copies c where c.incoming and c.origin_unit_id = ${query.unit_id} and ${listed} ${order} ${limit})
+    (${walk(list, limit, sql`c.incoming and c.origin_unit_id = ${query.unit_id}`)})
     union all
-    (select c.* from copies theirs, lateral (
-       select * from copies where letter_id = theirs.letter_id and unit_id = me.unit_id and not incoming offset 0) c
-     where theirs.incoming and theirs.unit_id = ${query.unit_id} and theirs.origin_unit_id = me.unit_id
-       and ${allOf(writtenIn(query, raw('theirs.letter_date')), start && sql`theirs.letter_date <= ${start.day}`, listed)}
-     order by theirs.letter_date desc, c.position desc ${limit})) c
-  ${order} ${limit}`;
+    (${query.category_id ? walk(list, limit, sql`not c.incoming`) : byWayOfTheirCopies(query, list, limit)})) c
+  ${list.order} ${limit}`;
 
 const firstCopies = ({ newest }) => newest(pageLimit);
 
@@ -85,10 +91,11 @@ export function boxPage(query, today, { pick = firstCopies, columns = empty } = 
     start && sql`(${day}, c.position) < (${start.day}::date, ${start.position}::bigint)`;
   const listed = allOf(holds, narrowedBy(query, today), after);
   const order = sql`order by ${day} desc, c.position desc`;
+  const list = { listed, order, start };
   const newest = (limit) =>
-    query.box === 'archive' && query.unit_id && !query.category_id
-      ? newestWithParty(query, start, { listed, order }, limit)
-      : sql`select * from copies c where ${listed} ${order} ${limit}`;
+    query.box === 'archive' && query.unit_id
+      ? newestWithParty(query, list, limit)
+      : walk(list, limit);
 
   return jsonPage(sql`
     select ${rowColumns}, ${day} || '.' || c.position as cursor ${columns}
