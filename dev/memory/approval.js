@@ -34,6 +34,8 @@ function send(change) {
   });
   record(change, 'sent');
   for (const { unit_id } of letter.recipients) {
+    // This change raises it, and a sent letter arrives at revision 1.
+    letter.holdings[unit_id] ??= { revision: 0 };
     deliver(change, unit_id);
     record(change, 'received', { unit_id, told: unit.id });
   }

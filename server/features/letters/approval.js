@@ -81,6 +81,11 @@ export const approveLetter = changeLetter('approve', versionSchema, async (chang
 
   return [
     { kind: 'sent' },
-    ...recipients.map((unit_id) => ({ kind: 'received', unit_id, shared_with: user.unit_id })),
+    ...recipients.map((unit_id) => ({
+      kind: 'received',
+      unit_id,
+      shared_with: user.unit_id,
+      newCopy: true,
+    })),
   ];
 });

@@ -12,6 +12,11 @@ const signalOf = ({ user, letter }, units, concerned = []) => ({
   usersUnit: user.unit_id,
 });
 
+const namedIn = (events, ...fields) => [
+  ...new Set(fields.flatMap((field) => events.flatMap((event) => event[field] ?? []))),
+];
+const unitsIn = (events) => namedIn(events, 'unit_id', 'shared_with', 'affects');
+
 async function tellThread(change, signal) {
   const others = await reviseThread(change, signal.units);
   await Promise.all(others.map((listedIn) => signalLetter(change.db, { ...signal, listedIn })));
@@ -21,20 +26,20 @@ async function tellThread(change, signal) {
  * Writes what happened to a letter, and tells the units that may know of it.
  * An event has a `kind`, and may have `note`, `changes`, `unit_id` (else the user's) and `shared_with`.
  * It may also name `affects`, other units whose view it changes, and `concerns`, a user who loses
- * sight of the letter by it. One with no `kind` only tells, and stays off the timeline.
+ * sight of the letter by it. One with no `kind` only tells, and stays off the timeline. One with
+ * `newCopy` raises no revision, since no phone can hold an earlier one.
  */
 export async function recordEvents(change, happened) {
   const { db, user, now, letter } = change;
   const events = [happened].flat().map((event) => ({ unit_id: user.unit_id, ...event }));
   if (!events.length) return;
-  const named = (field) => events.flatMap((event) => event[field] ?? []);
-  const units = [...new Set(['unit_id', 'shared_with', 'affects'].flatMap(named))];
-  const signal = signalOf(change, units, named('concerns'));
+  const signal = signalOf(change, unitsIn(events), namedIn(events, 'concerns'));
+  const revised = unitsIn(events.filter(({ newCopy }) => !newCopy));
 
   await Promise.all([
     db.all(sql`
       with touched as (
-        update copies set revision = revision + 1 where letter_id = ${letter.id} and unit_id = any(${units}))
+        update copies set revision = revision + 1 where letter_id = ${letter.id} and unit_id = any(${revised}))
       insert into letter_events (letter_id, unit_id, shared_with, actor_id, actor_name, unit_name, kind, note, changes, at)
       select ${letter.id}, e.unit_id, e.shared_with, ${user.id}, ${user.full_name},
         (select name from units where id = e.unit_id), e.kind, e.note, e.changes, ${now}

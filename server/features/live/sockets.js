@@ -43,8 +43,10 @@ export async function liveUpdates(app) {
     if (!io.engine.clientsCount) return;
     const signal = JSON.parse(payload);
     if (signal.kind === 'session') return io.in(signal.id).disconnectSockets(true);
+    // `offset 0` keeps the planner from reading every session of the organization.
     const { sessions } = await database.one(sql`
-      select array_agg(s.id) as sessions from users me join sessions s on s.user_id = me.id
+      select array_agg(s.id) as sessions
+      from users me, lateral (select * from sessions where user_id = me.id offset 0) s
       where me.active and s.expires_at > ${time().now} and ${AUDIENCES[signal.kind](signal)}`);
     if (sessions) io.to(sessions).emit(signal.kind, { id: signal.listedIn ?? signal.id });
   }
