@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useOnline } from '../context/ServicesContext';
 import { useBusyPress } from '../utils/useBusyPress';
 import { Icon, Spinner } from './Icon';
@@ -7,11 +7,12 @@ import { Words } from './Words';
 const LOOKS = {
   main: { ground: 'bg-green', tone: 'ink' },
   quiet: { ground: 'bg-well', tone: 'strong' },
+  onPage: { ground: 'bg-card', tone: 'strong' },
   danger: { ground: 'bg-danger-tint', tone: 'danger' },
   link: { ground: '', tone: 'accent' },
 };
 
-/** A pill. One that `needsServer` is disabled offline. */
+/** A pill. Those that `grow` share a row between them. One that `needsServer` is disabled offline. */
 export function Button({
   label,
   icon,
@@ -19,12 +20,14 @@ export function Button({
   onPress,
   disabled,
   needsServer,
+  grow,
   className = '',
 }) {
   const [press, busy] = useBusyPress(onPress);
   const online = useOnline();
   const off = Boolean(disabled || (needsServer && !online));
   const { ground, tone } = LOOKS[look];
+  const share = look === 'main' ? 'grow-[3] px-3' : 'grow px-3';
   return (
     <Pressable
       role="button"
@@ -32,12 +35,20 @@ export function Button({
       aria-busy={busy}
       disabled={off}
       onPress={() => press()}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-3xl px-5 py-2 active:opacity-70 ${ground} ${off ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-12 max-w-full flex-row items-center justify-center rounded-3xl py-2 active:opacity-70 ${grow ? share : 'px-5'} ${ground} ${off ? 'opacity-40' : ''} ${className}`}
     >
-      {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={19} />}
-      <Words look="heading" tone={tone} className="shrink text-center">
-        {label}
-      </Words>
+      <View className={`shrink flex-row items-center gap-2 ${busy ? 'opacity-0' : ''}`}>
+        {icon && <Icon name={icon} tone={tone} size={19} />}
+        <Words look="heading" tone={tone} className="shrink text-center">
+          {label}
+        </Words>
+      </View>
+      {/* Over the label, since a button that widened would move its neighbours. */}
+      {busy && (
+        <View className="absolute inset-0 justify-center">
+          <Spinner tone={tone} />
+        </View>
+      )}
     </Pressable>
   );
 }

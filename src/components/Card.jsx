@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useHasLargeText } from './useRoom';
 import { Words } from './Words';
 
 export function Card({ title, className = '', children }) {
@@ -36,15 +37,18 @@ export function Dashes() {
   );
 }
 
-/** A label and its value on one line, as on a receipt. Without a value there is no line. */
+const LONGEST_BESIDE = 32;
+
+/** A label and its value, as on a receipt. A long value goes below; without one there is no line. */
 export function Fact({ label, value }) {
+  const below = useHasLargeText() || String(value).length > LONGEST_BESIDE;
   if (!value) return null;
   return (
-    <View className="flex-row justify-between gap-4">
-      <Words look="small" tone="soft" className="max-w-[45%] pt-0.5">
+    <View className={below ? 'pb-0.5' : 'flex-row justify-between gap-4'}>
+      <Words look="small" tone="soft" className={below ? 'pt-0.5' : 'max-w-[45%] pt-0.5'}>
         {label}
       </Words>
-      <Words look="medium" className="flex-1 text-right">
+      <Words look="medium" className={below ? '' : 'flex-1 text-right'}>
         {value}
       </Words>
     </View>

@@ -3,7 +3,7 @@ import { Icon } from './Icon';
 import { Words } from './Words';
 
 const SHAPE =
-  'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1.5 active:opacity-70';
+  'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-3xl px-3 py-1.5 active:opacity-70';
 
 /** A choice in a form: a `checkbox` or `radio`, or with an `icon` a `button`. */
 export function Chip({
@@ -26,7 +26,7 @@ export function Chip({
       className={`${SHAPE} ${chosen ? 'bg-green' : ground}`}
     >
       {mark && <Icon name={mark} tone={tone} size={16} />}
-      <Words look="label" tone={tone} className="shrink">
+      <Words look="label" tone={tone} numberOfLines={2} className="shrink">
         {label}
       </Words>
     </Pressable>

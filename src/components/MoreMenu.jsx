@@ -1,21 +1,38 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { usePalette } from '../context/PaletteContext';
 import { useOnline } from '../context/ServicesContext';
 import { useBackButton } from '../utils/useBackButton';
 import { useBusyPress } from '../utils/useBusyPress';
 import { IconButton } from './Button';
-import { Spinner } from './Icon';
+import { Icon, Spinner } from './Icon';
 import { OfflineReason } from './PageBody';
+import { Words } from './Words';
 
-const WHOLE_TITLE = { maxWidth: 220 };
-const ROUNDED = { borderRadius: 20 };
+/** Paper's own item cuts its label off at one line. */
+function Item({ label, icon, disabled, onPress }) {
+  return (
+    <Pressable
+      role="menuitem"
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-12 flex-row items-center gap-3 px-4 py-2 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+    >
+      <Icon name={icon} tone="soft" />
+      <Words look="medium" className="shrink">
+        {label}
+      </Words>
+    </Pressable>
+  );
+}
 
 /** A header's menu. `items` are `{ label, icon, onPress, needsServer }`; falsy ones are left out. */
 export function MoreMenu({ label, icon = 'ellipsis-vertical', items }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const { colors } = usePalette();
   const [open, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
   // Paper's menu passes Back on, which would leave the screen too.
@@ -47,15 +64,14 @@ export function MoreMenu({ label, icon = 'ellipsis-vertical', items }) {
       statusBarHeight={0}
       onDismiss={close}
       overlayAccessibilityLabel={t('common.dismiss')}
-      contentStyle={ROUNDED}
+      contentStyle={{ maxWidth: 280, borderRadius: 20, borderWidth: 1, borderColor: colors.line }}
     >
       <View role="menu" aria-label={name}>
         {offered.map((item) => (
-          <Menu.Item
+          <Item
             key={item.label}
-            title={item.label}
-            leadingIcon={item.icon}
-            contentStyle={WHOLE_TITLE}
+            label={item.label}
+            icon={item.icon}
             disabled={item.needsServer && !online}
             onPress={() => choose(item)}
           />

@@ -36,18 +36,22 @@ export function Remark({ tone = 'info', icon = ICONS[tone], title, text, childre
 /** What fills a page that has nothing else to show. */
 export function Notice({ icon, tone = 'accent', title, hint, children }) {
   return (
-    <View className="items-center gap-3 px-12 py-6">
-      <View className={`h-20 w-20 items-center justify-center rounded-full ${TINTS[tone]}`}>
-        <Icon name={icon} tone={tone} size={36} />
-      </View>
-      <Words look="heading" className="text-center">
-        {title}
-      </Words>
-      {Boolean(hint) && (
-        <Words tone="soft" className="text-center">
-          {hint}
-        </Words>
+    <View className="items-center gap-3 px-6 py-6">
+      {icon && (
+        <View className={`h-20 w-20 items-center justify-center rounded-full ${TINTS[tone]}`}>
+          <Icon name={icon} tone={tone} size={36} />
+        </View>
       )}
+      <View className="w-full max-w-md gap-1">
+        <Words look="heading" className="text-center">
+          {title}
+        </Words>
+        {Boolean(hint) && (
+          <Words tone="soft" className="text-center">
+            {hint}
+          </Words>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -62,6 +66,7 @@ export function FailureNotice({ failure, onRetry }) {
       icon={refused ? 'lock-closed-outline' : 'cloud-offline-outline'}
       tone="warning"
       title={failureText(failure)}
+      hint={failure.code === 'no_access' && t('letter.noAccessHint')}
     >
       {!refused && <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}
     </Notice>

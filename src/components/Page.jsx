@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { Words } from './Words';
 
 /** On a tablet, content keeps to a readable width in the middle. */
+export const COLUMN_WIDTH = 720;
 export const COLUMN = 'w-full max-w-[720px] self-center';
 
 function OfflineBanner() {
@@ -27,7 +28,15 @@ function OfflineBanner() {
 }
 
 /** A screen under its ink header. A `tab` has no way back; `tools` and `search` sit in the header. */
-export function Page({ title, subtitle, tab, tools, search, children }) {
+export function Page({
+  title,
+  subtitle,
+  tab,
+  titleLook = tab ? 'headline' : 'title',
+  tools,
+  search,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
@@ -45,12 +54,7 @@ export function Page({ title, subtitle, tab, tools, search, children }) {
               />
             )}
             <View className="flex-1">
-              <Words
-                role="heading"
-                look={tab ? 'headline' : 'title'}
-                tone="on-ink"
-                numberOfLines={2}
-              >
+              <Words role="heading" look={titleLook} tone="on-ink" numberOfLines={2}>
                 {title}
               </Words>
               {Boolean(subtitle) && (

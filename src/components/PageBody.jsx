@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../context/ServicesContext';
+import { FaultFinder } from './form/FaultFinder';
 import { COLUMN } from './Page';
 import { Words } from './Words';
 
@@ -36,24 +37,34 @@ export function ActionBar({ children, onLayout }) {
   );
 }
 
-/** A page's scrolling content, which keeps the field in use clear of the keyboard and of `actions`. */
-export function PageBody({ actions, children }) {
+/**
+ * A page's scrolling content, which keeps the field in use clear of the keyboard and of `actions`.
+ * One that `needsServer` says so offline.
+ */
+export function PageBody({ actions, needsServer, children }) {
+  const scroller = useRef(null);
   const { bottom } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scroller}
         style={FILL}
         bottomOffset={barHeight + 32}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       >
-        <View className={`${COLUMN} gap-2.5 p-3.5`} style={{ marginBottom: actions ? 0 : bottom }}>
+        <FaultFinder
+          scroller={scroller}
+          className={`${COLUMN} gap-2.5 p-3.5`}
+          style={{ marginBottom: actions ? 0 : bottom }}
+        >
           {children}
-        </View>
+        </FaultFinder>
       </KeyboardAwareScrollView>
       {actions && (
         <ActionBar onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+          {needsServer && <OfflineReason />}
           {actions}
         </ActionBar>
       )}

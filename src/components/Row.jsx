@@ -4,20 +4,23 @@ import { useBusyPress } from '../utils/useBusyPress';
 import { Icon, IconTile, Spinner } from './Icon';
 import { Words } from './Words';
 
-export function RowText({ title, detail }) {
+export function RowText({ title, detail, lines, children }) {
   return (
     <View className="shrink grow">
-      <Words look="medium">{title}</Words>
+      <Words look="medium" numberOfLines={lines}>
+        {title}
+      </Words>
       {Boolean(detail) && (
         <Words look="small" tone="soft">
           {detail}
         </Words>
       )}
+      {children && <View className="pt-1">{children}</View>}
     </View>
   );
 }
 
-/** A line in a card, with a tinted icon, that leads somewhere. `children` stand before the arrow. */
+/** A line in a card, with a tinted icon, that leads somewhere. `children` stand below its words. */
 export function Row({ icon, tone, title, detail, onPress, needsServer, children }) {
   const [press, busy] = useBusyPress(onPress);
   const off = !useOnline() && Boolean(needsServer);
@@ -29,8 +32,9 @@ export function Row({ icon, tone, title, detail, onPress, needsServer, children 
       className={`min-h-12 flex-row items-center gap-3 active:opacity-60 ${off ? 'opacity-40' : ''}`}
     >
       {icon && <IconTile name={icon} tone={tone} />}
-      <RowText title={title} detail={detail} />
-      <View>{children}</View>
+      <RowText title={title} detail={detail} lines={3}>
+        {children}
+      </RowText>
       {busy ? <Spinner /> : <Icon name="chevron-forward" tone="soft" size={18} />}
     </Pressable>
   );

@@ -12,9 +12,9 @@ import { MOST_FONT_SCALE } from './Words';
  * `onSearch` hears the text when the user pauses, or undefined when there is none.
  * Each new `handed`, a `{ text }`, replaces what is typed.
  */
-export function SearchBox({ label, onSearch, pause, onCard, handed }) {
+export function SearchBox({ label, onSearch, pause, onCard, handed, autoFocus }) {
   const { t } = useTranslation();
-  const { colors } = usePalette();
+  const { colors, dark } = usePalette();
   const [text, setText] = useState('');
   const search = useSettled(text.trim(), pause);
   useEffect(() => onSearch(search || undefined), [onSearch, search]);
@@ -22,7 +22,7 @@ export function SearchBox({ label, onSearch, pause, onCard, handed }) {
 
   return (
     <View
-      className={`min-h-11 flex-row items-center gap-2.5 rounded-full pl-4 ${onCard ? 'bg-well' : 'bg-card'}`}
+      className={`min-h-11 flex-row items-center gap-2.5 rounded-full pl-4 ${onCard || dark ? 'bg-well' : 'bg-card'}`}
     >
       <Icon name="search-outline" tone="soft" size={20} />
       <TextInput
@@ -34,6 +34,7 @@ export function SearchBox({ label, onSearch, pause, onCard, handed }) {
         onChangeText={setText}
         maxLength={LIMITS.searchText}
         maxFontSizeMultiplier={MOST_FONT_SCALE}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -6,9 +6,9 @@ import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfirm } from '../context/ConfirmContext';
 import { IconButton } from './Button';
+import { FaultFinder } from './form/FaultFinder';
 import { MovingView } from './MovingView';
 import { Overlay } from './OverlayHost';
-import { COLUMN } from './Page';
 import { OfflineReason } from './PageBody';
 import { SecondTapShield } from './SecondTapShield';
 import { Words } from './Words';
@@ -51,7 +51,7 @@ function Sheet({ title, onClose, children }) {
             role="dialog"
             aria-modal
             aria-label={title}
-            className={`${COLUMN} shrink rounded-t-[28px] bg-card`}
+            className="w-full max-w-[560px] shrink self-center rounded-t-[28px] bg-card"
             style={{ paddingBottom: keyboard ? 0 : bottom }}
           >
             <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line" />
@@ -109,14 +109,16 @@ export function SheetBody({
         }
         onContentSizeChange={() => revealField(scroller.current, room.current)}
         className="shrink grow-0"
-        contentContainerClassName="gap-4 px-[18px] pb-4 pt-1"
+
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       >
-        {children}
+        <FaultFinder scroller={scroller} className="gap-4 px-[18px] pb-4 pt-1">
+          {children}
+        </FaultFinder>
       </ScrollView>
       {actions && (
-        <View className="gap-2 px-[18px] pb-4 pt-2">
+        <View className="gap-2.5 border-t border-well px-[18px] pb-4 pt-3">
           {needsServer && <OfflineReason />}
           {actions}
         </View>

@@ -14,7 +14,7 @@ const ICONS = {
 };
 const BADGES = { Inbox: 'unread', Profile: 'log_flags' };
 
-function Tab({ name, active, badge, onPress }) {
+function Tab({ name, active, badge, crowded, onPress }) {
   const { t } = useTranslation();
   const tone = active ? 'green' : 'on-ink-soft';
   const label = t(`tabs.${name}`);
@@ -24,7 +24,7 @@ function Tab({ name, active, badge, onPress }) {
       aria-selected={active}
       aria-label={badge ? `${label}, ${t(`tabs.${BADGES[name]}`, { n: badge })}` : label}
       onPress={onPress}
-      className="min-h-16 flex-auto items-center justify-center gap-1 py-2 active:opacity-60"
+      className={`min-h-16 items-center justify-center gap-1 py-2 active:opacity-60 ${crowded ? 'flex-auto' : 'flex-1'}`}
     >
       <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} size={23} />
       <Words look="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -52,6 +52,7 @@ export function TabBar({ state, navigation, insets }) {
               key={name}
               name={name}
               active={index === state.index}
+              crowded={state.routes.length > 4}
               badge={counts?.[BADGES[name]]}
               onPress={() => navigation.navigate(name)}
             />

@@ -90,7 +90,7 @@ test("another unit's head passes a disposition on; archiving asks first, and a t
   await head.tap('Find a person or unit');
   await head.type('Find a person or unit', 'sdm');
   await head.tick(/^Biro SDM/);
-  await head.type('Further words', 'Hitung stoknya');
+  await head.type('Extra note', 'Hitung stoknya');
   await head.tap('Send disposition');
 
   await head.control('group', 'Biro SDM').getByRole('button', { name: 'Withdraw' }).click();

@@ -44,7 +44,7 @@ test('a cold start with no connection shows the lists, their letters and the dow
   await head.seesNo(secret.subject);
   await head.open('Undangan apel');
   await head.sees('Pukul tujuh di lapangan');
-  await head.sees('Dimmed actions need a connection to the server.');
+  await head.sees('Dimmed actions need a connection.');
   await expect(head.button('Add disposition')).toBeDisabled();
   await head.open('scan.pdf');
   await expect.poll(() => inkByQuarter(head.pdfPage(1))).toEqual(SCANNED_INK);
@@ -203,7 +203,7 @@ test("a stranger's page or a cut download gets a plain message, and the session 
   await clerk.open('Undangan apel');
 
   const answers = [
-    [page(413), 'This is too large for the server.'],
+    [page(413), /^This is too large for the server/],
     [page(502), stranger],
     [(route) => route.abort('connectionreset'), /^The server cannot be reached/],
     [(route) => route.fulfill({ body: Buffer.from(bytes.subarray(0, 2000)) }), stranger],

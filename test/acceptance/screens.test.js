@@ -1,47 +1,28 @@
 // A walk through every screen and sheet, on the narrowest phone and with the longest texts.
-import { readFileSync } from 'node:fs';
 import { LIMITS } from '@warkat/rules';
 import { ccittPdf, passwordPdf } from '../support/scanner-pdfs.js';
 import { csv } from '../support/spreadsheets.js';
-import { inspect } from './support/inspect.js';
 import { turnedPhoto } from './support/steps.js';
 import { expect, test } from './support/test.js';
+import {
+  counted,
+  language,
+  LONG_NAME,
+  LONG_SUBJECT,
+  longest,
+  NARROWEST,
+  SERVER_FAULT,
+  texts,
+  walker,
+} from './support/walker.js';
 
-const language = process.env.SCREENS_LANGUAGE ?? 'id';
-const texts = JSON.parse(
-  readFileSync(new URL(`../../src/local/${language}.json`, import.meta.url)),
-);
 const { actions, common, fields, tabs } = texts;
-const longest = (words, limit) => `${words} `.repeat(limit).slice(0, limit).trim();
 
-test.use({ viewport: { width: 320, height: 640 } });
-
-/** Signs a person in, and gives the phone a `stop(name, text)` that waits for the text and inspects. */
-async function walker({ office, phoneOf }, person, options) {
-  await person?.patch('/me', { language });
-  await office.admin.patch(`/admin/units/${office.ops.id}`, {
-    name: longest('Direktorat Reserse Kriminal', LIMITS.unitName),
-  });
-  const phone = await phoneOf(person, options);
-  phone.stop = async (name, text) => {
-    if (text) await phone.sees(text);
-    await inspect(phone, `${language}-${name}`);
-  };
-  phone.back = () => phone.tap(common.back);
-  phone.close = () => phone.tap(common.close);
-  /** Goes somewhere, stops there, and comes back. */
-  phone.visit = async (go, name, text, leave = phone.back) => {
-    await go;
-    await phone.stop(name, text);
-    await leave();
-  };
-  return phone;
-}
+test.use(NARROWEST);
 
 test('the screens before and between sessions', async ({ office, phoneOf }) => {
   const newcomer = await office.addUser('baru', 'clerk', null, { language });
   const phone = await walker({ office, phoneOf });
-  if (language === 'en') await phone.tap('Bahasa: Indonesia');
   await phone.stop('sign-in', texts.app.tagline);
   await phone.visit(phone.open(common.change), 'server', texts.signIn.serverHint, phone.close);
   await phone.tap(texts.signIn.haveCode);
@@ -54,9 +35,7 @@ test('the screens before and between sessions', async ({ office, phoneOf }) => {
   await phone.context.route('**/letters?*', () => {});
   await office.admin.patch(`/admin/users/${newcomer.id}`, { unit_id: office.ops.id });
   await phone.stop('inbox-loading', texts.today.open_tasks);
-  await phone.context.route('**/letters?*', (route) =>
-    route.fulfill({ status: 500, json: { code: 'server_fault' } }),
-  );
+  await phone.context.route('**/letters?*', (route) => route.fulfill(SERVER_FAULT));
   await phone.restart();
   await phone.tab(tabs.Archive);
   await phone.stop('archive-error', texts.errors.server_fault);
@@ -74,7 +53,7 @@ test("a head's screens", async ({ office, phoneOf }) => {
   const phone = await walker({ office, phoneOf }, logHead);
   await phone.stop('inbox-empty', texts.inbox.empty.all);
   await office.admin.patch(`/admin/users/${logStaff.id}`, {
-    full_name: longest('Raden Mas Suryo Kusumo', LIMITS.fullName),
+    full_name: LONG_NAME,
   });
   const waiting = await logClerk.submitLetter({
     to: [ops, sdm],
@@ -94,7 +73,7 @@ test("a head's screens", async ({ office, phoneOf }) => {
     office.category,
   );
   const letter = await logHead.registerLetter({
-    subject: longest('Permohonan dukungan kendaraan', LIMITS.subject),
+    subject: LONG_SUBJECT,
     number: 'R/ND-2766-b/XII/WAS.2.4/2022/'.repeat(3).slice(0, LIMITS.senderNumber),
     sender_external: longest('Badan Penanggulangan Bencana', LIMITS.partyName),
     classification: 'confidential',
@@ -117,12 +96,11 @@ test("a head's screens", async ({ office, phoneOf }) => {
   await phone.visit(phone.open(texts.given.title), 'given', 'Rina Marlina');
   await phone.visit(phone.tap(texts.agenda.title), 'agenda', texts.agenda.pdf, phone.close);
   await phone.open('Permohonan');
+  await expect(phone.text(texts.task.yours)).toBeInViewport();
   await phone.stop('letter', texts.events.read);
   await phone.visit(phone.tap(actions.dispose), 'dispose', texts.dispose.search, phone.close);
   await phone.visit(phone.tap(actions.done), 'report', texts.notes.done.hint, phone.close);
-  await phone.tap(common.more);
-  await phone.stop('letter-menu', actions.openings);
-  await phone.page.keyboard.press('Escape');
+  await phone.stopAtMenu('letter-menu', common.more);
   await phone.visit(phone.menu(common.more, actions.openings), 'openings', /×/, phone.close);
   await phone.tap(actions.archive);
   await phone.stop('question', texts.questions.archive.title);
@@ -175,8 +153,6 @@ test("a head's screens", async ({ office, phoneOf }) => {
     texts.signIn.passwordHint,
     phone.close,
   );
-  await phone.button(texts.profile.signOut).scrollIntoViewIfNeeded();
-  await phone.stop('profile-preferences');
 });
 
 test("a clerk's screens, online and offline", async ({ office, phoneOf }) => {
@@ -197,7 +173,9 @@ test("a clerk's screens, online and offline", async ({ office, phoneOf }) => {
   await phone.goOffline();
 
   await phone.tap(texts.register.title);
+  await phone.text(texts.files.hint).scrollIntoViewIfNeeded();
   await phone.tap(common.save);
+  await expect(phone.field(fields.sender_external)).toBeInViewport();
   await phone.stop('register-faults', texts.faults.required);
   for (const field of ['sender_external', 'number', 'subject'])
     await phone.type(fields[field], 'Kantor Pos Besar');
@@ -207,7 +185,7 @@ test("a clerk's screens, online and offline", async ({ office, phoneOf }) => {
   await phone.hand(texts.scan.shoot, await turnedPhoto());
   await expect(phone.page.getByRole('img', { name: /1$/ })).toBeVisible();
   await phone.stop('scan');
-  await phone.tap(texts.scan.finish.replace('{{n}}', 1));
+  await phone.tap(counted(texts.scan.finish, 1));
   await phone.hand(texts.files.choose, { name: 'surat.docx', bytes: Buffer.from('PK\x03\x04') });
   await phone.stop('register-files', 'surat.docx');
   await phone.tap(common.save);
@@ -270,7 +248,7 @@ test("an admin's screens", async ({ office, phoneOf }) => {
     ),
   );
   await phone.stop('import-preview', texts.import.problems);
-  await phone.tap(texts.import.take.replace('{{n}}', 1));
+  await phone.tap(counted(texts.import.take, 1));
   await phone.tap(texts.questions.import.action);
   await phone.stop('import-done', texts.import.codesOnce);
 });

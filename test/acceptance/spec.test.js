@@ -171,7 +171,7 @@ test('9. a 25 MB PDF is rejected with a size message', async ({ office, phoneOf 
   const clerk = await phoneOf(office.opsClerk);
   await composeToLogistics(clerk, SUBJECT);
   await clerk.hand('Attach a file', somePdf('besar', 25 * 1024 * 1024));
-  await clerk.sees('The file is larger than 20 MB.');
+  await clerk.sees(/^The file is larger than 20 MB/);
   await expect(clerk.button('Remove scan.pdf')).toHaveCount(0);
   await expect(clerk.field('Subject')).toHaveValue(SUBJECT);
 });

@@ -78,6 +78,7 @@ describe('a head', () => {
     await select('user_id', 'Agus Setiawan');
     await tap(t('acting.name'));
     await tap(t('acting.end', { name: 'Agus Setiawan' }));
+    await tap(t('questions.endActing.action'));
     await gone('Agus Setiawan');
     await goBack();
 

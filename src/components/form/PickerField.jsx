@@ -24,7 +24,7 @@ export function PickerField({ field, icon, text, prompt, optional, hint, onOpen,
           className="min-h-12 flex-1 flex-row items-center gap-2.5 px-4 py-2 active:opacity-60"
         >
           <Icon name={icon} tone="soft" size={20} />
-          <Words tone={text ? 'strong' : 'soft'} className="flex-1">
+          <Words tone={text ? 'strong' : 'soft'} numberOfLines={6} className="flex-1">
             {text || prompt}
           </Words>
         </Pressable>

@@ -22,6 +22,8 @@ export function useForm({
   const { failed } = useFeedback();
   const [tried, setTried] = useState(Boolean(initialErrors));
   const attempt = useRef({});
+  // The faults that stopped the last submit. Unlike `errors`, typing leaves them alone.
+  const [refusal, setRefusal] = useState({});
   // The text inputs by name, for the keyboard's Next key.
   const [inputs] = useState(() => new Map());
 
@@ -30,10 +32,11 @@ export function useForm({
     initialErrors,
     validateOnBlur: false,
     validateOnChange: tried,
-    validate: (values) => ({
-      ...check?.(values, attempt.current.intent),
-      ...(schema && faultsOf(schema, toInput(values), { today: today() })),
-    }),
+    validate: (values) =>
+      (attempt.current.faults = {
+        ...check?.(values, attempt.current.intent),
+        ...(schema && faultsOf(schema, toInput(values), { today: today() })),
+      }),
     async onSubmit(values, { setErrors, setStatus }) {
       attempt.current.valid = true;
       setStatus(undefined);
@@ -43,7 +46,7 @@ export function useForm({
         const named = Object.keys(failure?.fields ?? {});
         if (named.length && named.every((name) => name in values)) {
           setErrors(failure.fields);
-          attempt.current.valid = false;
+          Object.assign(attempt.current, { valid: false, faults: failure.fields });
         } else if (quiet) setStatus(failure);
         else failed(failure);
       }
@@ -53,11 +56,12 @@ export function useForm({
   /** Resolves to false when a field needs attention. */
   async function submit(intent) {
     if (attempt.current.running) return true;
-    attempt.current = { intent, running: true, valid: false };
+    attempt.current = { intent, running: true, valid: false, faults: {} };
     setTried(true);
     await form.submitForm().finally(() => (attempt.current.running = false));
+    if (!attempt.current.valid) setRefusal(attempt.current.faults);
     return attempt.current.valid;
   }
 
-  return { ...form, inputs, submit, unsaved: form.dirty && !form.isSubmitting };
+  return { ...form, inputs, refusal, submit, unsaved: form.dirty && !form.isSubmitting };
 }

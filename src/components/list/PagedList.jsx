@@ -1,13 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, RefreshControl, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { useOnline } from '../../context/ServicesContext';
-import { useFeedback } from '../../utils/useFeedback';
-import { Button } from '../Button';
 import { Spinner } from '../Icon';
-import { Remark } from '../Notice';
 import { COLUMN } from '../Page';
+import { Setback } from '../Setback';
 import { Pending } from '../Skeletons';
 
 /** The rows of a query, paged or whole. One that moved between two pages is shown once. */
@@ -20,23 +16,12 @@ export function useRows({ currentData }) {
 
 const idOf = (row) => String(row.id);
 
-function Setback({ failure, onRetry }) {
-  const { t } = useTranslation();
-  return (
-    <Remark tone="warning" text={useFeedback().failureText(failure)}>
-      <Button label={t('common.retry')} look="quiet" className="self-start" onPress={onRetry} />
-    </Remark>
-  );
-}
-
 /** A list with its loading, empty and error states, pull-to-refresh and endless paging. */
 export function PagedList({ query, rows: given, renderItem, header, empty }) {
   const { colors } = usePalette();
-  const online = useOnline();
   const fetched = useRows(query);
   const rows = given ?? fetched;
   const [pulled, setPulled] = useState(false);
-  const failure = rows && online && !query.isFetching && query.error;
 
   async function pull() {
     setPulled(true);
@@ -52,15 +37,13 @@ export function PagedList({ query, rows: given, renderItem, header, empty }) {
       ListHeaderComponent={
         <View className="gap-2.5">
           {header}
-          {failure && !query.isFetchNextPageError && (
-            <Setback failure={failure} onRetry={query.refetch} />
-          )}
+          {rows && !query.isFetchNextPageError && <Setback query={query} />}
         </View>
       }
       ListEmptyComponent={rows ? empty : <Pending query={query} />}
       ListFooterComponent={
-        failure && query.isFetchNextPageError ? (
-          <Setback failure={failure} onRetry={query.fetchNextPage} />
+        query.isFetchNextPageError && !query.isFetching ? (
+          <Setback query={query} onRetry={query.fetchNextPage} />
         ) : query.hasNextPage && query.isFetching ? (
           <Spinner />
         ) : null

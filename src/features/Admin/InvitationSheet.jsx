@@ -69,7 +69,7 @@ export const InvitationSheet = sheetOf(
             <Words look="small" tone="soft">
               {t('signIn.code')}
             </Words>
-            <Words look="headline" selectable>
+            <Words look="headline" className="text-center" selectable>
               {activation_code}
             </Words>
           </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
+import { Card, Dashes } from '../../components/Card';
 import { Changes } from '../../components/Changes';
 import { PagedList } from '../../components/list/PagedList';
 import { Notice } from '../../components/Notice';
@@ -25,9 +25,8 @@ function Entry({ entry }) {
         <Words look="small" tone="soft">
           {dotted(entry.actor_name ?? t('log.commandLine'), dates.moment(entry.at))}
         </Words>
-        <View>
-          <Changes changes={entry.changes} />
-        </View>
+        {Object.keys(entry.changes ?? {}).length > 0 && <Dashes />}
+        <Changes changes={entry.changes} />
       </View>
     </Card>
   );
@@ -39,7 +38,9 @@ export function LogList({ query }) {
     <PagedList
       query={query}
       renderItem={({ item }) => <Entry entry={item} />}
-      empty={<Notice icon="shield-checkmark-outline" title={t('log.empty')} />}
+      empty={
+        <Notice icon="shield-checkmark-outline" title={t('log.empty')} hint={t('log.emptyHint')} />
+      }
     />
   );
 }

@@ -11,7 +11,7 @@ export function RecordCard({ record, title, detail, onPress }) {
   return (
     <CardButton onPress={onPress}>
       <View className="flex-row items-center gap-2">
-        <RowText title={title} detail={detail} />
+        <RowText title={title} detail={detail} lines={3} />
         <Icon name="chevron-forward" tone="soft" size={18} />
       </View>
       {!record.active && <Tag label={t('active.false')} />}

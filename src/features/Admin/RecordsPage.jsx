@@ -26,16 +26,16 @@ export function RecordsPage({ kind, icon, useList, renderItem, onAdd, children }
             <Button
               label={t('import.open')}
               icon="cloud-upload-outline"
-              look="quiet"
+              look="onPage"
               onPress={() => navigation.navigate('Import', { kind })}
             />
           )
         }
         empty={
           <Notice
-            icon={icon}
+            icon={q ? 'search-outline' : icon}
             title={t(q ? 'search.nothing' : `${kind}.first`)}
-            hint={!q && t(`${kind}.firstHint`)}
+            hint={t(q ? 'search.nothingHint' : 'admin.emptyHint')}
           />
         }
       />

@@ -27,7 +27,7 @@ export const UnitSheet = sheetOf(
         typed={form.dirty}
         actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
       >
-        <TextField form={form} name="name" next="code" autoCapitalize="words" />
+        <TextField form={form} name="name" next="code" autoFocus={!unit} autoCapitalize="words" />
         <TextField
           form={form}
           name="code"

@@ -32,7 +32,7 @@ export function CategoryChoice({ chosenId, onChoose, recent = [], ...body }) {
   const categories = listed && !q ? recentFirst(listed, recent, !query.hasNextPage) : listed;
   return (
     <SheetBody
-      top={<SearchBox onCard label={t('categories.search')} onSearch={setSearch} />}
+      top={<SearchBox onCard label={t('categories.searchOne')} onSearch={setSearch} />}
       {...body}
     >
       {!categories && <Pending query={query} cards={1} />}

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Card, Dashes, Fact } from '../../components/Card';
 import { Wrap } from '../../components/Chip';
 import { Words } from '../../components/Words';
@@ -8,6 +10,26 @@ import { dotted } from '../../utils/words';
 import { categoryName } from '../Archive/CategoryChoice';
 import { LetterTag, LetterTags } from '../Letters/Tags';
 import { fewNames, senderOf } from '../Letters/wording';
+
+const NAMES_SHOWN = 6;
+
+/** A head must be able to see every unit that a letter goes to before approving it. */
+function Names({ label, names }) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(NAMES_SHOWN);
+  return (
+    <>
+      <Fact label={label} value={fewNames(names, t, shown)} />
+      {names.length > shown && (
+        <Button
+          label={t('common.showAll', { n: names.length })}
+          look="link"
+          onPress={() => setShown(Infinity)}
+        />
+      )}
+    </>
+  );
+}
 
 function Passage({ label, text, selectable }) {
   if (!text) return null;
@@ -32,11 +54,7 @@ export function HeadCard({ letter }) {
   const tagged = showsState || letter.priority !== 'normal' || letter.classification !== 'ordinary';
   const selectable = letter.actions.includes('print');
   const unitsOf = (kind) =>
-    fewNames(
-      letter.recipients.filter((unit) => unit.kind === kind).map((unit) => unit.name),
-      t,
-      6,
-    );
+    letter.recipients.filter((unit) => unit.kind === kind).map((unit) => unit.name);
 
   return (
     <Card>
@@ -57,11 +75,11 @@ export function HeadCard({ letter }) {
       <Dashes />
       <View className="gap-1.5">
         <Fact label={t('fields.sender_external')} value={letter.incoming && senderOf(letter)} />
-        <Fact
+        <Names
           label={t('fields.recipient_unit_ids')}
-          value={letter.external_addressee ?? unitsOf('to')}
+          names={letter.external_addressee ? [letter.external_addressee] : unitsOf('to')}
         />
-        <Fact label={t('fields.copy_unit_ids')} value={unitsOf('copy')} />
+        <Names label={t('fields.copy_unit_ids')} names={unitsOf('copy')} />
         <Fact label={t('fields.letter_date')} value={letter.number && day(letter.letter_date)} />
         <Fact label={t('fields.received_date')} value={day(letter.received_date)} />
         <Fact label={t('fields.agenda_number')} value={letter.agenda_number} />

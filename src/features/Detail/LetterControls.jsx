@@ -10,7 +10,7 @@ import { useUser } from '../../context/ServicesContext';
 /** The last of those that a letter has is its main button. */
 const BUTTONS = {
   reply: { offline: true },
-  edit: { offline: true },
+  edit: { offline: true, icon: 'create-outline' },
   read: { icon: 'mail-open-outline' },
   take_back: { quiet: true },
   unarchive: { quiet: true },
@@ -22,8 +22,16 @@ const BUTTONS = {
   approve: { icon: 'paper-plane' },
 };
 
-export const buttonsOf = (letter) =>
-  Object.keys(BUTTONS).filter((action) => letter.actions.includes(action));
+/** A letter that came back, or is for no one yet, is to be edited before it goes on. */
+const needsEditing = (letter) =>
+  letter.state === 'returned' || !(letter.external_addressee || letter.recipients.length);
+
+export function buttonsOf(letter) {
+  const offered = Object.keys(BUTTONS).filter((action) => letter.actions.includes(action));
+  return offered.includes('edit') && needsEditing(letter)
+    ? [...offered.filter((action) => action !== 'edit'), 'edit']
+    : offered;
+}
 
 export function LetterButtons({ actions, run, quiet }) {
   const { t } = useTranslation();
@@ -39,7 +47,7 @@ export function LetterButtons({ actions, run, quiet }) {
             icon={main ? BUTTONS[action].icon : undefined}
             look={main ? 'main' : 'quiet'}
             needsServer={!BUTTONS[action].offline}
-            className={main ? 'grow-[8]' : 'grow'}
+            grow
             onPress={run[action]}
           />
         );

@@ -6,6 +6,7 @@ import { paper } from '../../services/Letters/papers';
 import { ArchiveSheet } from '../Archive/ArchiveSheet';
 import { DisposeSheet } from '../Dispositions/DisposeSheet';
 import { usePerform } from '../Letters/usePerform';
+import { isMine } from '../Letters/wording';
 import { ReportSheet, ReturnSheet } from './NoteSheet';
 import { OpeningsSheet } from './OpeningsSheet';
 
@@ -50,7 +51,7 @@ export function useLetterActions(letter) {
     return: () => inSheet(ReturnSheet, 'return'),
     dispose: () => inSheet(DisposeSheet, 'dispose'),
     openings: () => inSheet(OpeningsSheet),
-    done: (task = letter.dispositions.find(({ actions }) => actions.includes('done'))) =>
+    done: (task = letter.dispositions.find(isMine)) =>
       inSheet(ReportSheet, 'done', { disposition_id: task.id }),
     letter_pdf: () => view('letter', letter.number ?? t('state.draft')),
     sheet_pdf: () =>

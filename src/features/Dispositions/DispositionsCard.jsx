@@ -4,9 +4,8 @@ import { Button } from '../../components/Button';
 import { Card, Dashes } from '../../components/Card';
 import { Wrap } from '../../components/Chip';
 import { Folded } from '../../components/Folded';
+import { isMine } from '../Letters/wording';
 import { TaskSummary } from './TaskSummary';
-
-const isMine = (task) => task.actions.includes('done');
 
 export function DispositionsCard({ letter, run }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Wrap } from '../../components/Chip';
-import { Field } from '../../components/form/Field';
+import { Field, useField } from '../../components/form/Field';
 import { SearchBox } from '../../components/SearchBox';
 import { Pending } from '../../components/Skeletons';
 import { Words } from '../../components/Words';
@@ -50,6 +50,7 @@ function useCandidates() {
 export function RecipientChips({ form }) {
   const { t } = useTranslation();
   const { query, candidates, suggested } = useCandidates();
+  const recipients = useField({ form, name: 'to_user_ids' });
   const [searching, setSearching] = useState(false);
   const [search, setSearch] = useState();
   if (!candidates) return <Pending query={query} cards={1} />;
@@ -60,11 +61,10 @@ export function RecipientChips({ form }) {
   const shown = candidates.filter((candidate) => found.includes(candidate) || isChosen(candidate));
 
   return (
-    <Field
-      label={t('fields.to_user_ids')}
-      fault={form.errors.to_user_ids ?? form.errors.to_unit_ids}
-    >
-      {searching && <SearchBox onCard label={t('dispose.search')} pause={0} onSearch={setSearch} />}
+    <Field {...recipients} fault={recipients.fault ?? form.errors.to_unit_ids}>
+      {searching && (
+        <SearchBox onCard autoFocus label={t('dispose.search')} pause={0} onSearch={setSearch} />
+      )}
       <Wrap>
         {shown.map((candidate) => {
           const { id, field, name, detail } = candidate;

@@ -19,12 +19,11 @@ export function TaskSummary({ task }) {
       </View>
       {task.instruction && <Words>{task.instruction}</Words>}
       <Words look="small" tone="soft">
-        {dotted(
-          t('task.from', { name: task.from_name }),
-          dates.moment(task.created_at),
-          task.due_date && t('task.due', { day: dates.short(task.due_date) }),
-        )}
+        {dotted(t('task.from', { name: task.from_name }), dates.moment(task.created_at))}
       </Words>
+      {task.due_date && (
+        <Words look="label">{t('task.due', { day: dates.short(task.due_date) })}</Words>
+      )}
       {task.report && (
         <View className="mt-1 rounded-2xl bg-accent-tint px-3 py-2">
           <Words look="label" tone="accent">

@@ -4,10 +4,12 @@ import { IconTile } from '../../components/Icon';
 import { Words } from '../../components/Words';
 import { dotted, fileSize } from '../../utils/words';
 
+const PICTURE = { name: 'image-outline', tone: 'info' };
+const DOCUMENT = { name: 'document-text-outline', tone: 'danger' };
+
 /** One file: its icon, name and size, then `tools` beside it and `children` below. */
-export function FileLine({ file, status, onOpen, tools, children }) {
+export function FileLine({ file, tile, status, onOpen, tools, children }) {
   const { t, i18n } = useTranslation();
-  const picture = file.mime?.startsWith('image/');
   const facts = dotted(
     file.page_count && t('files.pages', { n: file.page_count }),
     file.size_bytes && fileSize(file.size_bytes, i18n.language),
@@ -15,10 +17,7 @@ export function FileLine({ file, status, onOpen, tools, children }) {
   );
   const label = (
     <>
-      <IconTile
-        name={picture ? 'image-outline' : 'document-text-outline'}
-        tone={picture ? 'info' : 'danger'}
-      />
+      <IconTile {...(tile ?? (file.mime?.startsWith('image/') ? PICTURE : DOCUMENT))} />
       <View className="flex-1">
         <Words look="medium" numberOfLines={2} ellipsizeMode="tail">
           {file.file_name}

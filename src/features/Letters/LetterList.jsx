@@ -24,7 +24,7 @@ function useLetterRows(params) {
   return { query, rows: fetched ?? saved };
 }
 
-/** The letters that `params` ask for. `empty` is `{ icon, title, hint }`. */
+/** The letters that `params` ask for. `empty` is `{ icon, title, hint }`, or false for no notice. */
 export function LetterList({ params, header, empty }) {
   const navigation = useNavigation();
   const { failed } = useFeedback();
@@ -55,7 +55,7 @@ export function LetterList({ params, header, empty }) {
       rows={rows}
       renderItem={renderItem}
       header={header}
-      empty={params.q ? <NothingFound params={params} /> : <Notice {...empty} />}
+      empty={params.q ? <NothingFound params={params} /> : empty ? <Notice {...empty} /> : null}
     />
   );
 }

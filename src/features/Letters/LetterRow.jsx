@@ -62,15 +62,17 @@ export const LetterRow = memo(function LetterRow({ letter, search, onOpen, onRea
       )}
       {letter.match && search && <MatchLine match={letter.match} search={search} />}
       <Dashes />
-      <View className="flex-row flex-wrap items-center justify-end gap-1.5">
-        <Words look="small" tone="soft" className="mr-auto shrink">
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <Words look="small" tone="soft" className="shrink">
           {dotted(
             letter.number ?? t('letter.noNumber'),
             letter.agenda_number && t('letter.agenda', { n: letter.agenda_number }),
           )}
         </Words>
-        <LetterTags letter={letter} />
-        <Standing letter={letter} today={dates.today()} />
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
+          <LetterTags letter={letter} />
+          <Standing letter={letter} today={dates.today()} />
+        </View>
       </View>
     </CardButton>
   );

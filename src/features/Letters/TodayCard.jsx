@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { useHasLargeText } from '../../components/useRoom';
 import { Words } from '../../components/Words';
 import { useUser } from '../../context/ServicesContext';
 import { dotted } from '../../utils/words';
@@ -21,6 +22,8 @@ export function TodayCard() {
   const navigation = useNavigation();
   const { role, acting } = useUser();
   const counts = useCounts();
+  // Large text gets two figures to a row, so that no word breaks.
+  const cell = useHasLargeText() ? 'w-1/2' : 'flex-1';
   const leading = role === 'head' || acting;
   const outgoing = leading ? 'awaiting_approval' : role === 'clerk' && 'returned_to_me';
 
@@ -35,7 +38,7 @@ export function TodayCard() {
             key={figure}
             role="button"
             onPress={() => navigation.navigate('TodayList', { figure })}
-            className="min-w-16 flex-1 px-1.5 pb-2 active:opacity-60"
+            className={`pb-2 pl-1.5 pr-0.5 active:opacity-60 ${cell}`}
           >
             <Words look="display" tone="ink">
               {counts?.[figure] ?? '–'}

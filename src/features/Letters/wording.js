@@ -11,6 +11,9 @@ export function partyOf(letter, t) {
   });
 }
 
+/** Whether a task is the user's to finish. */
+export const isMine = (task) => task.actions.includes('done');
+
 /** A task's state, or `overdue`. */
 export const standingOf = (task, today) =>
   task.state === 'open' && task.due_date && task.due_date < today ? 'overdue' : task.state;

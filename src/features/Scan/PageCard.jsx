@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Words } from '../../components/Words';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useAccount } from '../../context/ServicesContext';
 import { quietly } from '../../utils/quietly';
@@ -50,13 +49,10 @@ export function PageCard({ entryId, page, place, last, onRetake }) {
     <IconButton label={`${t(`scan.${action}`)}: ${name}`} icon={icon} onPress={onPress} {...more} />
   );
   return (
-    <Card className="flex-row items-center">
-      <Thumbnail page={page} label={name} />
-      <View className="w-[88px] gap-1">
-        <Words look="heading" className="text-center">
-          {name}
-        </Words>
-        <View className="flex-row flex-wrap justify-center">
+    <Card title={name}>
+      <View className="flex-row items-center gap-3">
+        <Thumbnail page={page} label={name} />
+        <View className="w-[88px] flex-row flex-wrap justify-center">
           {tool('up', 'arrow-up', () => putAt(place - 1), { disabled: place === 0 })}
           {tool('down', 'arrow-down', () => putAt(place + 1), { disabled: last })}
           {tool('rotate', 'refresh', () => putAt(place, { ...page, turns: (page.turns + 1) % 4 }))}

@@ -5,18 +5,23 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
 import { Remark } from '../../components/Notice';
+import { useIsShort } from '../../components/useRoom';
 import { Words } from '../../components/Words';
 import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useFeedback } from '../../utils/useFeedback';
 
 // What stays in view under the field in use.
 const FIELD_AND_BUTTON = 180;
+// The refusals from which a new activation code is the way out.
+const CODE_HELPS = ['wrong_credentials', 'wrong_activation'];
 
 /** The page before or between sessions: a light card on ink, under the logo. */
 export function InkPage({ title, failure, top, foot, children }) {
   const { t } = useTranslation();
   const { failureText } = useFeedback();
   const insets = useSafeAreaInsets();
+  const short = useIsShort();
+  const side = short ? 52 : 84;
   useAnnouncement(failure && failureText(failure));
   return (
     <View
@@ -29,12 +34,14 @@ export function InkPage({ title, failure, top, foot, children }) {
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <View className="min-h-16 flex-row justify-end p-4 pb-0">{top}</View>
-        <View className="w-full max-w-md grow justify-center gap-7 self-center px-5 pb-6">
+        <View
+          className={`w-full max-w-md grow justify-center self-center px-5 ${short ? 'gap-4' : 'gap-7 pb-6'}`}
+        >
           <View className="items-center gap-1">
             <Image
               source={logo}
               accessibilityLabel=""
-              style={{ width: 84, height: 84, marginBottom: 10 }}
+              style={{ width: side, height: side, marginBottom: 10 }}
             />
             <Words look="display" tone="on-ink">
               {t('app.name')}
@@ -47,7 +54,15 @@ export function InkPage({ title, failure, top, foot, children }) {
             <Words role="heading" look="headline" className="text-center">
               {title}
             </Words>
-            {failure && <Remark tone="danger" text={failureText(failure)} />}
+            {failure && (
+              <Remark tone="danger" text={failureText(failure)}>
+                {CODE_HELPS.includes(failure.code) && (
+                  <Words look="small" tone="danger">
+                    {t(`signIn.after.${failure.code}`)}
+                  </Words>
+                )}
+              </Remark>
+            )}
             {children}
           </View>
         </View>

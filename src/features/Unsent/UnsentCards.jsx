@@ -48,6 +48,7 @@ function Receipt({ entry }) {
       {!entry.files.length && (
         <Button
           label={t('register.noted')}
+          look="onPage"
           className="mt-1 self-start"
           onPress={() => desk.dismissReceipt(entry.id)}
         />
@@ -120,12 +121,17 @@ function UnsentCard({ entry }) {
   );
 }
 
-export const useUnsent = () =>
-  useSelector((state) => state.unsent.entries).filter((entry) => !isSpent(entry));
-
 /** The work that the server does not have yet: `incoming` letters, outgoing ones, or both. */
+const isUnsent = (incoming) => (entry) =>
+  !isSpent(entry) && (incoming === undefined || isIncoming(entry) === incoming);
+
+export const useUnsent = (incoming) =>
+  useSelector((state) => state.unsent.entries).filter(isUnsent(incoming));
+
+/** Unlike the work itself, this does not change at each keystroke in a form. */
+export const useHasUnsent = (incoming) =>
+  useSelector((state) => state.unsent.entries.some(isUnsent(incoming)));
+
 export function UnsentCards({ incoming }) {
-  return useUnsent()
-    .filter((entry) => incoming === undefined || isIncoming(entry) === incoming)
-    .map((entry) => <UnsentCard key={entry.id} entry={entry} />);
+  return useUnsent(incoming).map((entry) => <UnsentCard key={entry.id} entry={entry} />);
 }

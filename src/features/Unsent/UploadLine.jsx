@@ -16,7 +16,7 @@ export function UploadLine({ entry, file, ...line }) {
   const moving = fraction !== undefined;
   const status = moving
     ? t('files.uploading', { n: Math.round(fraction * 100) })
-    : file.stage !== 'typed' && t('files.waiting');
+    : file.stage !== 'typed' && t(file.failure ? 'files.failed' : 'files.waiting');
 
   return (
     <FileLine file={file} status={status} {...line}>

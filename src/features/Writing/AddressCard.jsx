@@ -24,7 +24,7 @@ export function AddressCard({ form }) {
       ) : (
         <TextField form={form} name="external_addressee" next="subject" autoCapitalize="words" />
       )}
-      <UnitsField form={form} name="copy_unit_ids" />
+      <UnitsField form={form} name="copy_unit_ids" optional />
     </Card>
   );
 }

@@ -98,7 +98,7 @@ export const FilesCard = memo(function FilesCard({ entry, letter, classification
           label={entry.pages.length ? t('scan.resume', { n: entry.pages.length }) : t('scan.title')}
           icon="camera-outline"
           look="quiet"
-          className="grow"
+          grow
           disabled={room < 1 && !entry.pages.length}
           onPress={() => navigation.navigate('Scan', { entryId: entry.id })}
         />
@@ -106,7 +106,7 @@ export const FilesCard = memo(function FilesCard({ entry, letter, classification
           label={t('files.choose')}
           icon="attach"
           look="quiet"
-          className="grow"
+          grow
           disabled={room < 1}
           onPress={pick}
         />

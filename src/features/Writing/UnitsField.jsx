@@ -76,7 +76,7 @@ const UnitsSheet = sheetOf(
 );
 
 /** A field whose value is a list of units. */
-export const UnitsField = control(function UnitsField({ form, name, hint }) {
+export const UnitsField = control(function UnitsField({ form, name, optional }) {
   const { t } = useTranslation();
   const field = useField({ form, name });
   const { units } = useOtherUnits();
@@ -84,11 +84,11 @@ export const UnitsField = control(function UnitsField({ form, name, hint }) {
   const names = field.value.map((id) => units?.find((unit) => unit.id === id)?.name ?? '…');
   return (
     <PickerField
-      field={field}
+      field={{ ...field, optional }}
       icon="business-outline"
       text={fewNames(names, t)}
       prompt={t('units.choose')}
-      hint={hint}
+
       onOpen={() => setOpen(true)}
     >
       {open && (

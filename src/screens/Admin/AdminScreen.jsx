@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { OfflineReason, PageBody } from '../../components/PageBody';
 import { Row } from '../../components/Row';
+import { Setback } from '../../components/Setback';
 import { Words } from '../../components/Words';
 import { useOverviewQuery } from '../../services/Admin/adminApi';
 
@@ -52,13 +53,15 @@ function NextStep({ part, onPress }) {
 
 export function AdminScreen({ navigation }) {
   const { t } = useTranslation();
-  const { data: overview } = useOverviewQuery();
+  const query = useOverviewQuery();
+  const overview = query.data;
   const lacking = overview && PARTS.find(({ figure }) => !overview[figure]);
   const to = (screen) => () => navigation.navigate(screen);
 
   return (
     <Page tab title={t('tabs.Admin')}>
       <PageBody>
+        <Setback query={query} />
         {lacking && <NextStep part={lacking} onPress={to(lacking.screen)} />}
         <Card>
           {PARTS.map(({ screen, texts, figure, icon, tone }) => (
@@ -69,7 +72,7 @@ export function AdminScreen({ navigation }) {
               title={t(`${texts}.title`)}
               detail={
                 Number.isInteger(overview?.[figure]) &&
-                t('admin.activeCount', { n: overview[figure] })
+                t('admin.activeCount', { n: overview[figure], context: figure })
               }
               needsServer
               onPress={to(screen)}

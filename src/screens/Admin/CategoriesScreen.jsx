@@ -29,8 +29,8 @@ const CategorySheet = sheetOf(
         typed={form.dirty}
         actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
       >
-        <TextField form={form} name="code" next="name" {...VERBATIM} />
-        <TextField form={form} name="name" next="retention_years" />
+        <TextField form={form} name="code" next="name" autoFocus={!category} {...VERBATIM} />
+        <TextField form={form} name="name" next="retention_years" lines={2} />
         <TextField
           form={form}
           name="retention_years"

@@ -5,10 +5,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useForm } from '../../components/form/useForm';
 import { Spinner } from '../../components/Icon';
-import { Remark } from '../../components/Notice';
+import { Notice, Remark } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { PageBody } from '../../components/PageBody';
-import { Words } from '../../components/Words';
+import { OfflineReason, PageBody } from '../../components/PageBody';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useDevice } from '../../context/ServicesContext';
 import { ImportOptions } from '../../features/Import/ImportOptions';
@@ -56,10 +55,18 @@ export function ImportScreen({ navigation, route }) {
 
   if (outcome) {
     const { added, problem_count, invitations = [] } = outcome;
+    const hasCodes = invitations.some((invited) => invited.activation_code);
     return (
       <Page title={t(`import.${kind}.title`)}>
         <PageBody
-          actions={<Button label={t('common.done')} className="grow" onPress={navigation.goBack} />}
+          actions={
+            <Button
+              label={t('common.done')}
+              look={hasCodes ? 'quiet' : 'main'}
+              grow
+              onPress={navigation.goBack}
+            />
+          }
         >
           <Remark
             tone={problem_count ? 'warning' : 'accent'}
@@ -86,7 +93,7 @@ export function ImportScreen({ navigation, route }) {
               label={t('import.take', { n: report.ready })}
               disabled={!ready}
               needsServer
-              className="grow"
+              grow
               onPress={form.submit}
             />
           )
@@ -96,10 +103,15 @@ export function ImportScreen({ navigation, route }) {
           {file ? (
             <FileLine
               file={{ file_name: file.name, size_bytes: file.bytes.length }}
+              tile={{ name: 'grid-outline' }}
               tools={previewed.isLoading && <Spinner />}
             />
           ) : (
-            <Words tone="soft">{t(`import.${kind}.about`)}</Words>
+            <Notice
+              icon="grid-outline"
+              title={t('import.formats')}
+              hint={t(`import.${kind}.about`)}
+            />
           )}
           <ImportOptions kind={kind} form={form} report={report} />
           <Button
@@ -109,6 +121,7 @@ export function ImportScreen({ navigation, route }) {
             needsServer
             onPress={pick}
           />
+          <OfflineReason />
         </Card>
         {previewed.error ? (
           <Remark tone="danger" text={failureText(previewed.error)} />

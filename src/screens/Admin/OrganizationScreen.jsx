@@ -36,9 +36,8 @@ function OrganizationForm({ organization, onSaved }) {
 
   return (
     <PageBody
-      actions={
-        <Button label={t('common.save')} needsServer className="grow" onPress={form.submit} />
-      }
+      needsServer
+      actions={<Button label={t('common.save')} needsServer grow onPress={form.submit} />}
     >
       <Card>
         <TextField

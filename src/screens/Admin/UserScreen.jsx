@@ -10,6 +10,7 @@ import { Remark } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PageBody } from '../../components/PageBody';
 import { Row } from '../../components/Row';
+import { Setback } from '../../components/Setback';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useUser } from '../../context/ServicesContext';
 import { InvitationSheet } from '../../features/Admin/InvitationSheet';
@@ -35,7 +36,7 @@ export function UserScreen({ navigation, route }) {
   const isSelf = useUser().id === user?.id;
   const confirm = useConfirm();
   const { done } = useFeedback();
-  const { data: units = [] } = useAdminUnitsQuery();
+  const units = useAdminUnitsQuery();
   const [actOnUser] = useActOnUserMutation();
   const [invited, setInvited] = useState(null);
   const form = useRecordForm({
@@ -58,11 +59,12 @@ export function UserScreen({ navigation, route }) {
   return (
     <Page title={t(user ? 'users.edit' : 'users.add')}>
       <PageBody
+        needsServer
         actions={
           <Button
             label={t(user ? 'common.save' : 'users.invite')}
             needsServer
-            className="grow"
+            grow
             onPress={form.submit}
           />
         }
@@ -87,13 +89,14 @@ export function UserScreen({ navigation, route }) {
                 options={ROLES}
                 hint={t(`users.roleHints.${form.values.role}`)}
               />
+              <Setback query={units} />
               <SelectField
                 form={form}
                 name="unit_id"
                 none={t('common.none')}
                 hint={!form.values.unit_id && form.values.role !== 'admin' && t('users.noUnitHint')}
                 options={unitOptions(
-                  units.filter(({ id, active }) => active || id === user?.unit_id),
+                  units.data?.filter(({ id, active }) => active || id === user?.unit_id),
                 )}
               />
             </>

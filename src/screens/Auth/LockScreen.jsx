@@ -44,7 +44,7 @@ export function LockScreen() {
         enterKeyHint="go"
         onSubmitEditing={() => form.submit()}
       />
-      <Button label={t('lock.unlock')} look={byPhone ? 'quiet' : 'main'} onPress={form.submit} />
+      <Button label={t('lock.unlock')} look={byPhone ? 'onPage' : 'main'} onPress={form.submit} />
       <Button label={t('profile.signOut')} look="link" onPress={signOut} />
     </InkPage>
   );

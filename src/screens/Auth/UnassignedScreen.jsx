@@ -14,7 +14,7 @@ export function UnassignedScreen() {
         {t('signIn.unassignedHint')}
       </Words>
       <Button label={t('signIn.checkAgain')} onPress={wake} />
-      <Button label={t('profile.signOut')} look="quiet" onPress={signOut} />
+      <Button label={t('profile.signOut')} look="link" onPress={signOut} />
     </InkPage>
   );
 }

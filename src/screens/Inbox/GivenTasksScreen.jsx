@@ -26,7 +26,9 @@ export function GivenTasksScreen({ navigation }) {
             onChange={setStatus}
           />
         }
-        empty={<Notice icon="checkmark-done" title={t('given.empty')} />}
+        empty={
+          <Notice icon="checkmark-done" title={t('given.empty')} hint={t('given.emptyHint')} />
+        }
         renderItem={({ item: task }) => (
           <CardButton onPress={() => navigation.navigate('Letter', { id: task.letter_id })}>
             <TaskSummary task={task} />

@@ -5,11 +5,12 @@ import { FilterChips } from '../../components/Chip';
 import { AddButton } from '../../components/list/AddButton';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
+import { useIsShort } from '../../components/useRoom';
 import { useUser } from '../../context/ServicesContext';
 import { AgendaButton } from '../../features/Agenda/AgendaButton';
 import { LetterList } from '../../features/Letters/LetterList';
 import { TodayCard } from '../../features/Letters/TodayCard';
-import { UnsentCards } from '../../features/Unsent/UnsentCards';
+import { UnsentCards, useHasUnsent } from '../../features/Unsent/UnsentCards';
 
 export function InboxScreen({ navigation }) {
   const { t } = useTranslation();
@@ -17,7 +18,9 @@ export function InboxScreen({ navigation }) {
   const [filter, setFilter] = useState('all');
   const [q, setSearch] = useState();
   const filters = INBOX_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }));
+  const hasUnsent = useHasUnsent(true);
   const writes = writesLetters(user);
+  const short = useIsShort();
 
   return (
     <Page
@@ -29,11 +32,17 @@ export function InboxScreen({ navigation }) {
     >
       <LetterList
         params={{ box: 'inbox', filter, q }}
-        empty={{
-          icon: 'mail-open-outline',
-          title: t(`inbox.empty.${filter}`),
-          hint: filter === 'all' && writes && t('inbox.emptyHint'),
-        }}
+        empty={
+          (filter !== 'all' || !hasUnsent) && {
+            icon: !short && 'mail-open-outline',
+            title: t(`inbox.empty.${filter}`),
+            hint: t(
+              filter === 'all'
+                ? `inbox.${writes ? 'emptyHint' : 'readerHint'}`
+                : 'filters.emptyHint',
+            ),
+          }
+        }
         header={
           <>
             {!q && <TodayCard />}

@@ -10,7 +10,11 @@ export function TodayListScreen({ route }) {
     <Page title={t(`today.${figure}`)}>
       <LetterList
         params={TODAY_LISTS[figure]}
-        empty={{ icon: 'checkmark-done', title: t(`today.empty.${figure}`) }}
+        empty={{
+          icon: 'checkmark-done',
+          title: t(`today.empty.${figure}`),
+          hint: t('today.emptyHint'),
+        }}
       />
     </Page>
   );

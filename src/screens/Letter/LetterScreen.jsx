@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Remark } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PageBody } from '../../components/PageBody';
 import { SecondTapShield } from '../../components/SecondTapShield';
@@ -8,6 +7,7 @@ import { Pending } from '../../components/Skeletons';
 import { AttachmentsCard } from '../../features/Detail/AttachmentsCard';
 import { HeadCard } from '../../features/Detail/HeadCard';
 import { buttonsOf, LetterButtons, LetterMenus } from '../../features/Detail/LetterControls';
+import { LetterRemarks } from '../../features/Detail/LetterRemarks';
 import { ThreadCard } from '../../features/Detail/ThreadCard';
 import { Timeline } from '../../features/Detail/Timeline';
 import { TraceCard } from '../../features/Detail/TraceCard';
@@ -43,9 +43,7 @@ export function LetterScreen({ route, navigation }) {
   const actions = (offersNext || buttons.length > 0) && (
     <>
       <LetterButtons actions={buttons} run={run} quiet={quiet} />
-      {offersNext && (
-        <Button label={t('letter.next')} icon="arrow-forward" className="grow-[8]" onPress={next} />
-      )}
+      {offersNext && <Button label={t('letter.next')} icon="arrow-forward" grow onPress={next} />}
       <SecondTapShield key={buttons.join()} />
     </>
   );
@@ -53,19 +51,8 @@ export function LetterScreen({ route, navigation }) {
   return (
     <Page title={t('letter.title')} tools={<LetterMenus letter={letter} run={run} />}>
       <PageBody actions={actions}>
-        {letter.return_note && (
-          <Remark tone="warning" title={t('letter.returnNote')} text={letter.return_note} />
-        )}
+        <LetterRemarks letter={letter} justRegistered={justRegistered} />
         <HeadCard letter={letter} />
-        {letter.partial && (
-          <Remark
-            text={t(
-              letter.classification === 'confidential'
-                ? 'letter.confidentialOffline'
-                : 'letter.notSaved',
-            )}
-          />
-        )}
         <AttachmentsCard letter={letter} />
         <DispositionsCard letter={letter} run={run} />
         <TraceCard letter={letter} />

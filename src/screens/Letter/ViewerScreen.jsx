@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
 import { Progress } from '../../components/Progress';
 import { useCaptureGuard } from '../../features/Detail/useLetter';
 import { KeepButton } from '../../features/Saved/KeepButton';
@@ -23,14 +24,16 @@ export function ViewerScreen({ route: { params } }) {
 
   if (failure || !file.bytes) {
     return (
-      <Page title={file.name}>
-        {failure ? (
-          <FailureNotice failure={failure} onRetry={file.retry} />
-        ) : (
-          <Notice icon="cloud-download-outline" title={t('viewer.loading')}>
-            <Progress label={t('viewer.loading')} fraction={file.fraction} />
-          </Notice>
-        )}
+      <Page title={file.name} titleLook="heading">
+        <PageBody>
+          {failure ? (
+            <FailureNotice failure={failure} onRetry={file.retry} />
+          ) : (
+            <Notice icon="cloud-download-outline" title={t('viewer.loading')}>
+              <Progress label={t('viewer.loading')} fraction={file.fraction} />
+            </Notice>
+          )}
+        </PageBody>
       </Page>
     );
   }
@@ -44,7 +47,7 @@ export function ViewerScreen({ route: { params } }) {
     </>
   );
   return (
-    <Page title={file.name} tools={tools}>
+    <Page title={file.name} titleLook="heading" tools={tools}>
       {file.mime === 'application/pdf' ? <PdfView file={file} /> : <PictureView file={file} />}
     </Page>
   );

@@ -9,8 +9,10 @@ import { IconTile } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { PageBody } from '../../components/PageBody';
 import { RowText } from '../../components/Row';
+import { Setback } from '../../components/Setback';
 import { Pending } from '../../components/Skeletons';
 import { Words } from '../../components/Words';
+import { useConfirm } from '../../context/ConfirmContext';
 import {
   useActingHeadsQuery,
   useEndActingHeadMutation,
@@ -23,20 +25,21 @@ import { dotted } from '../../utils/words';
 function NamingCard({ naming }) {
   const { t } = useTranslation();
   const dates = useDates();
+  const confirm = useConfirm();
   const [end] = useEndActingHeadMutation();
   return (
     <Card className="flex-row items-center">
       <IconTile name="person-outline" />
       <RowText
         title={naming.full_name}
-        detail={`${dates.long(naming.from_date)} – ${dates.long(naming.to_date)}`}
+        detail={[...new Set([naming.from_date, naming.to_date])].map(dates.long).join(' – ')}
       />
       <IconButton
         label={t('acting.end', { name: naming.full_name })}
         icon="close-circle"
         tone="danger"
         needsServer
-        onPress={() => end(naming.id).unwrap()}
+        onPress={async () => (await confirm('endActing')) && end(naming.id).unwrap()}
       />
     </Card>
   );
@@ -46,32 +49,32 @@ export function ActingHeadScreen() {
   const { t } = useTranslation();
   const today = useDates().today();
   const namings = useActingHeadsQuery();
-  const { data: colleagues = [] } = useColleaguesQuery();
+  const colleagues = useColleaguesQuery();
   const [name] = useNameActingHeadMutation();
   const form = useForm({
     schema: actingHeadSchema,
     initialValues: { user_id: null, from_date: today, to_date: today },
-    onSubmit: (values) =>
-      name(values)
-        .unwrap()
-        .then(() => form.resetForm()),
+    async onSubmit(values) {
+      await name(values).unwrap();
+      form.resetForm();
+    },
   });
-  const candidates = colleagues
+  const candidates = (colleagues.data ?? [])
     .filter(({ role }) => role !== 'head')
     .map(({ id, full_name, post }) => ({ value: id, label: dotted(full_name, post) }));
 
   return (
     <Page title={t('acting.title')}>
       <PageBody
-        actions={
-          <Button label={t('acting.name')} needsServer className="grow" onPress={form.submit} />
-        }
+        needsServer
+        actions={<Button label={t('acting.name')} needsServer grow onPress={form.submit} />}
       >
         {namings.data?.map((naming) => <NamingCard key={naming.id} naming={naming} />) ?? (
           <Pending query={namings} cards={1} />
         )}
         <Card>
           <Words tone="soft">{t('acting.about')}</Words>
+          <Setback query={colleagues} />
           <SelectField form={form} name="user_id" none={t('common.choose')} options={candidates} />
           <DateField form={form} name="from_date" min={today} />
           <DateField form={form} name="to_date" min={today} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
-import { ActionBar } from '../../components/PageBody';
+import { ActionBar, OfflineReason } from '../../components/PageBody';
 import { LogList } from '../../features/Admin/LogList';
 import { useCounts } from '../../features/Letters/useCounts';
 import { useMarkLogSeenMutation, useUnitLogInfiniteQuery } from '../../services/Account/accountApi';
@@ -17,11 +17,12 @@ export function UnitLogScreen() {
       <LogList query={query} />
       {flags > 0 && newest && (
         <ActionBar>
+          <OfflineReason />
           <Button
             label={t('log.markSeen', { n: flags })}
             icon="checkmark-done"
             needsServer
-            className="grow"
+            grow
             onPress={() => markSeen(newest.id).unwrap()}
           />
         </ActionBar>

@@ -54,19 +54,9 @@ export function ComposeScreen({ route: { params = {} } }) {
   const actions = (
     <>
       <OfflineReason text={t('compose.offline')} />
-      <Button
-        label={t('compose.save')}
-        look={action ? 'quiet' : 'main'}
-        className="grow"
-        onPress={save}
-      />
+      <Button label={t('compose.save')} look={action ? 'quiet' : 'main'} grow onPress={save} />
       {action && (
-        <Button
-          label={t(`actions.${action}`)}
-          needsServer
-          className="grow-[8]"
-          onPress={() => save(action)}
-        />
+        <Button label={t(`actions.${action}`)} needsServer grow onPress={() => save(action)} />
       )}
     </>
   );
@@ -79,7 +69,7 @@ export function ComposeScreen({ route: { params = {} } }) {
         )}
         <AddressCard form={form} />
         <Card>
-          <TextField form={form} name="subject" next="body" />
+          <TextField form={form} name="subject" next="body" lines={2} />
           <ChoiceField form={form} name="classification" options={CLASSIFICATIONS} />
           <HeadlessWarning values={form.values} />
           <ChoiceField form={form} name="priority" options={PRIORITIES} />

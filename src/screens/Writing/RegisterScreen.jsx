@@ -23,12 +23,14 @@ import { registerValues } from '../../features/Writing/startingValues';
 import { useLeave } from '../../features/Writing/useLeave';
 import { useWork } from '../../features/Writing/useWork';
 import { useDates } from '../../utils/useDates';
+import { useFeedback } from '../../utils/useFeedback';
 
 /** `previous` tells a clerk with a pile what became of the letter before this one. */
 export function RegisterScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const isHead = useUser().role === 'head';
   const today = useDates().today();
+  const { done } = useFeedback();
   const leave = useLeave(params.letter);
 
   const work = useWork({
@@ -36,6 +38,7 @@ export function RegisterScreen({ navigation, route: { params = {} } }) {
     values: registerValues(params.letter, today),
     schema: registerSchema,
     onSaved({ letter }, intent) {
+      if (letter && params.letter) done(t('common.saved'));
       if (intent !== 'next' || !navigation.isFocused())
         return leave(letter, { justRegistered: true });
       const previous = letter
@@ -52,14 +55,9 @@ export function RegisterScreen({ navigation, route: { params = {} } }) {
   const actions = (
     <>
       {!correcting && (
-        <Button
-          label={t('register.saveAndNext')}
-          look="quiet"
-          className="grow"
-          onPress={() => save('next')}
-        />
+        <Button label={t('register.saveAndNext')} look="quiet" grow onPress={() => save('next')} />
       )}
-      <Button label={t('common.save')} className="grow-[8]" onPress={save} />
+      <Button label={t('common.save')} grow onPress={save} />
     </>
   );
 
@@ -80,7 +78,7 @@ export function RegisterScreen({ navigation, route: { params = {} } }) {
           <DateField form={form} name="received_date" max={today} />
         </Card>
         <Card>
-          <TextField form={form} name="subject" next="summary" />
+          <TextField form={form} name="subject" next="summary" lines={2} />
           <ChoiceField
             form={form}
             name="classification"

@@ -67,7 +67,7 @@ export function ScanScreen({ navigation, route }) {
           label={t('scan.gallery')}
           icon="images-outline"
           look="quiet"
-          className="grow"
+          grow
           disabled={full}
           onPress={() => attempt(addFromGallery())}
         />
@@ -75,7 +75,7 @@ export function ScanScreen({ navigation, route }) {
           label={t('scan.shoot')}
           icon="camera"
           look={pages.length ? 'quiet' : 'main'}
-          className="grow"
+          grow
           disabled={full}
           onPress={shoot}
         />

@@ -41,7 +41,7 @@ export function DateDialog({ labels, dark, onConfirm, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: `${colors.fixed.ink}99` },
+  backdrop: { backgroundColor: colors.fixed.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 8 },
   card: { width: '100%', maxWidth: 360, gap: 16, padding: 16, borderRadius: 24 },
   title: { fontSize: 18, fontWeight: '700' },

@@ -1,12 +1,8 @@
-import path from 'node:path';
 import axe from 'axe-core';
 import { expect } from '@playwright/test';
+import { picture } from './picture.js';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-const SIZES = [
-  { width: 800, height: 1100 },
-  { width: 390, height: 844 },
-];
 
 /** In the page: controls smaller than a thumb, and text that runs off the side of the screen. */
 function layoutFaults() {
@@ -43,21 +39,8 @@ async function accessFaults(page, runOnly) {
   );
 }
 
-/** With SCREENSHOTS set to a folder, each stop is also pictured at three widths. */
-async function picture(page, name) {
-  if (!process.env.SCREENSHOTS) return;
-  const own = page.viewportSize();
-  for (const size of [own, ...SIZES]) {
-    await page.setViewportSize(size);
-    await page.screenshot({
-      path: path.join(process.env.SCREENSHOTS, `${name}-${size.width}.png`),
-    });
-  }
-  await page.setViewportSize(own);
-}
-
 /** Holds what is on screen to WCAG AA, in light and dark, and to the size of a thumb. */
-export async function inspect({ page }, name) {
+export async function inspect({ page }, name, afterResize) {
   // Polled, since a sheet or a toast may still be fading.
   const none = (find) =>
     expect.configure({ soft: true }).poll(find, { message: name, timeout: 10_000 }).toEqual([]);
@@ -65,9 +48,9 @@ export async function inspect({ page }, name) {
     ...(await accessFaults(page, WCAG_AA)),
     ...(await page.evaluate(layoutFaults)),
   ]);
-  await picture(page, `${name}-light`);
+  await picture(page, `${name}-light`, { afterResize, largeText: true });
   await page.emulateMedia({ colorScheme: 'dark' });
   await none(() => accessFaults(page, ['color-contrast']));
-  await picture(page, `${name}-dark`);
+  await picture(page, `${name}-dark`, { afterResize });
   await page.emulateMedia({ colorScheme: 'light' });
 }

@@ -69,7 +69,7 @@ export class Phone {
       ({ pathname }) => !pathname.startsWith(API_PATH),
       async (route) => route.fulfill({ response: await route.fetch() }),
     );
-    await this.sees(/^(Offline|Luring) – /);
+    await this.sees(/^Offline – /);
   }
 
   goOnline = () => this.context.setOffline(false);
