@@ -85,7 +85,7 @@ test('a book whose entries cannot be read never arrives as a whole file', async 
   const cut = vi
     .spyOn(database, 'one')
     .mockImplementation((query) =>
-      query.text.includes('as lines')
+      query.text.includes('as entries')
         ? Promise.reject(new Error('Connection terminated'))
         : one(query),
     );
@@ -94,6 +94,19 @@ test('a book whose entries cannot be read never arrives as a whole file', async 
     await expect(clerk.get(path)).rejects.toMatchObject({ code: 'unavailable' });
   }
   cut.mockRestore();
+  expect(shownRows(await clerk.get('/agenda.xlsx'))).toHaveLength(1);
+});
+
+test('downloads that are given up leave their user free to ask again', async () => {
+  const { app, logClerk } = await office();
+  await logClerk.registerLetter();
+  const address = await app.listen({ host: '127.0.0.1', port: 0 });
+  const clerk = logClerk.via(overHttp(address));
+  const hangUp = (_request, reply) => reply.once('pipe', () => reply.destroy());
+  app.server.on('request', hangUp);
+  for (let tries = 0; tries < 3; tries++)
+    await expect(clerk.get('/agenda.xlsx')).rejects.toThrow('fetch failed');
+  app.server.off('request', hangUp);
   expect(shownRows(await clerk.get('/agenda.xlsx'))).toHaveLength(1);
 });
 

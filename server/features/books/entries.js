@@ -35,8 +35,8 @@ export const agendaBook = ({ box, from, to }) => ({
   gapless: true,
 });
 
-const entryLines = (user, ids, gapless) => sql`
-  select coalesce(string_agg(row_to_json(entry) || e'\\n', '' order by place), '') as lines
+const entriesWith = (user, ids, gapless) => sql`
+  select coalesce(json_agg(entry order by place), '[]')::text as entries
   from ${asUser(user)}, unnest(${ids}::uuid[]) with ordinality as asked (id, place), lateral (
     select c.incoming, ${bookNumber} as agenda_number, ${bookDay} as day, content.*
     from ${copiesWithLetters} left join lateral (
@@ -48,7 +48,7 @@ const entryLines = (user, ids, gapless) => sql`
     where c.id = asked.id and (${gapless} or content.number is not null) offset 0) entry`;
 
 /**
- * A book's entries as lines of JSON, in batches. Of a letter that the user may not see, a gapless
+ * A book's entries in batches of JSON. Of a letter that the user may not see, a gapless
  * book gives the number and the day alone. Which letters it holds is settled at once; each batch is
  * then a query of its own, so that a slow reader holds no connection.
  */
@@ -61,7 +61,7 @@ export async function readBook(database, user, { holds, order, gapless = false }
   return (async function* batches() {
     for (let start = 0; start < ids.length; start += step) {
       const batch = ids.slice(start, start + step - 1).split(',');
-      yield (await database.one(entryLines(user, batch, gapless))).lines;
+      yield (await database.one(entriesWith(user, batch, gapless))).entries;
     }
   })();
 }

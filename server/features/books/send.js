@@ -1,10 +1,9 @@
-import { once } from 'node:events';
-import { PassThrough } from 'node:stream';
-import { finished, pipeline } from 'node:stream/promises';
-import { Worker } from 'node:worker_threads';
+import { Readable } from 'node:stream';
 import pLimit from 'p-limit';
+import { SECOND } from '@warkat/rules';
 import { access } from '../../http/access.js';
 import { asDownload } from '../../http/download.js';
+import { onThreads } from '../../worker-pool.js';
 import { readBook } from './entries.js';
 
 /** The options of a route that makes a file. HEAD would do all the work, and record a printing. */
@@ -13,41 +12,33 @@ export const fileRoute = { ...access('member'), compress: false, exposeHeadRoute
 const BOOKS_AT_ONCE = 2;
 // Each user waits for their own downloads only, so that a slow line holds up no one else.
 const turns = new Map();
-
-async function write(output, lines, writer, workerData) {
-  const worker = new Worker(writer, {
-    workerData,
-    stdin: true,
-    stdout: true,
-    resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 12 },
-  });
-  try {
-    worker.stdout.pipe(output, { end: false });
-    await Promise.race([
-      Promise.all([pipeline(lines, worker.stdin), finished(worker.stdout), once(worker, 'exit')]),
-      once(output, 'close'),
-    ]);
-    // Only now, or a book that failed halfway would look whole.
-    output.end();
-  } finally {
-    worker.stdin.destroy();
-    await worker.terminate();
-  }
-}
+const THREADS = {
+  maxThreads: 64,
+  idleTimeout: 10 * SECOND,
+  resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 12 },
+};
 
 /**
- * Answers with a book as a file. `writer` is a module that runs on a thread of its own, with `facts`
- * as its workerData, and turns the entries into bytes no faster than the client takes them.
+ * Makes the function that answers with a book as a file. `writer` is a module that exports a
+ * bookWriter, which turns the entries into bytes no faster than the client takes them.
  */
-export function sendBook(request, reply, { book, writer, facts, name, mime }) {
-  const { user, server } = request;
-  const output = new PassThrough();
-  if (!turns.has(user.id)) turns.set(user.id, pLimit(BOOKS_AT_ONCE));
-  const inTurn = turns.get(user.id);
+export function bookSender(app, writer, mime) {
+  const write = onThreads(app, writer, THREADS);
 
-  inTurn(async () => {
-    const lines = !output.destroyed && (await readBook(server.database, user, book));
-    if (!output.destroyed) await write(output, lines, writer, facts);
-  }).catch((error) => output.destroy(error));
-  return asDownload(reply, { name, mime }).send(output);
+  return function sendBook({ user }, reply, { book, facts, name }) {
+    const { readable, writable: file } = new TransformStream();
+    const output = Readable.fromWeb(readable);
+    const fail = (error) => output.destroy(error);
+    if (!turns.has(user.id)) turns.set(user.id, pLimit(BOOKS_AT_ONCE));
+    const inTurn = turns.get(user.id);
+
+    inTurn(async () => {
+      if (output.destroyed) return;
+      const entries = Readable.from(await readBook(app.database, user, book));
+      // Heard here, since an error loses its code on the way through the thread.
+      const batches = ReadableStream.from(entries.on('error', fail));
+      await write({ batches, facts, file }, { transferList: [batches, file] });
+    }).catch(fail);
+    return asDownload(reply, { name, mime }).send(output);
+  };
 }

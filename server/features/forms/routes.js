@@ -12,7 +12,7 @@ import { asDownload } from '../../http/download.js';
 import { onThreads } from '../../worker-pool.js';
 import { readOrganization } from '../admin/organization.js';
 import { agendaBook } from '../books/entries.js';
-import { fileRoute, sendBook } from '../books/send.js';
+import { bookSender, fileRoute } from '../books/send.js';
 import { bookName } from '../books/words.js';
 import { letterId, withLetter } from '../letters/change.js';
 import { recordEvents } from '../letters/events.js';
@@ -57,6 +57,7 @@ export async function formRoutes(app) {
     maxThreads: 1,
     idleTimeout: MINUTE,
   });
+  const sendBook = bookSender(app, new URL('agenda-writer.js', import.meta.url), mime);
 
   for (const [path, form] of Object.entries(FORMS)) {
     app.get(`/letters/:id/${path}`, fileRoute, async (request, reply) => {
@@ -73,10 +74,8 @@ export async function formRoutes(app) {
     const query = parse(agendaSchema, request.query);
     return sendBook(request, reply, {
       book: agendaBook(query),
-      writer: new URL('agenda-writer.js', import.meta.url),
       facts: { query, office: await readOffice(request) },
       name: `${bookName(query)}.pdf`,
-      mime,
     });
   });
 }

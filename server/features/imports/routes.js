@@ -35,7 +35,7 @@ export async function importRoutes(app) {
         bytes,
         context,
       },
-      AbortSignal.timeout(LONGEST_IMPORT),
+      { signal: AbortSignal.timeout(LONGEST_IMPORT) },
     ).catch(explainFailure);
     if (refusal) throw new Refusal(refusal.code, refusal);
     if (kind !== 'users' || !options.commit) return report;
