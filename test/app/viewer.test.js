@@ -34,7 +34,6 @@ beforeAll(async () => {
   browser = await chromium.launch(chromiumOptions());
   context = await browser.newContext({
     viewport: { width: 390, height: 780 },
-    deviceScaleFactor: 2,
     hasTouch: true,
   });
 });

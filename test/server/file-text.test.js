@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { buildApp } from '../../server/app.js';
+import { sql } from '../../server/database/sql.js';
 import { openTextReader } from '../../server/features/file-text/reader.js';
 import { filesOwed } from '../../server/features/file-text/store.js';
 import { office, somePdf } from '../support/office.js';
@@ -8,10 +9,14 @@ import { pdfOf, photoOf } from '../support/scans.js';
 
 const FULL_PAGE = 'Demikian untuk menjadi maklum. '.repeat(20);
 const allRead = (database) =>
-  vi.waitUntil(async () => !(await filesOwed(database, 1)).length, {
-    timeout: 110_000,
-    interval: 200,
-  });
+  vi.waitUntil(
+    async () => {
+      // The wait before another try grows with the machine's load.
+      await database.all(sql`update pgboss.job set start_after = now()`);
+      return !(await filesOwed(database, 1)).length;
+    },
+    { timeout: 110_000, interval: 200 },
+  );
 const filesWith = async (person, q) =>
   (await person.list('inbox', { q })).map(({ match }) => match.file_name);
 

@@ -1,16 +1,13 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { openDatabase } from '../../server/database/database.js';
 import { migrate, migrationsOn } from '../../server/database/migrate.js';
 import { busyOffice } from '../support/backups.js';
 import { bareStorage, runSql } from '../support/database.js';
 
 async function officeAtVersion(version) {
-  const { url } = await bareStorage();
-  await openDatabase(url).withClient(async (client) => {
-    await migrationsOn(client).migrate(version);
-    vi.stubEnv('WARKAT_TEMPLATE', client.database);
-  });
-  return busyOffice().finally(vi.unstubAllEnvs);
+  const { url, name } = await bareStorage();
+  await openDatabase(url).withClient((client) => migrationsOn(client).migrate(version));
+  return busyOffice({ template: name });
 }
 
 test('letters stored before the search index knew their boxes come through whole, and are found', async () => {

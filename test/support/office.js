@@ -1,9 +1,6 @@
 import { onTestFinished } from 'vitest';
-import { startServer } from './server.js';
-import { staffOffice } from './staff.js';
-
-/** 10:00 in Jakarta. */
-export const A_WORKDAY = '2024-02-14T03:00:00Z';
+import { A_WORKDAY, startServer } from './server.js';
+import { officeOf, staffOffice } from './staff.js';
 
 /** A server with nothing in it, for the length of one test. */
 export async function emptyServer(options) {
@@ -13,6 +10,12 @@ export async function emptyServer(options) {
 }
 
 /** A staffed organization with no letters yet, for the length of one test. */
-export const office = async (options) => staffOffice(await emptyServer(options));
+export async function office(options = {}) {
+  // The sessions in the staffed template hold on A_WORKDAY only.
+  if ('at' in options || options.template) return staffOffice(await emptyServer(options));
+  const { template, roster } = JSON.parse(process.env.WARKAT_STAFFED);
+  return officeOf(await emptyServer({ template, ...options }), roster);
+}
 
+export { A_WORKDAY };
 export { somePdf } from './files.js';

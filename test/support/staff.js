@@ -44,13 +44,18 @@ const storedAccounts = (server) => ({
   renew: (person) => openSession(server.database, person.id, null, server.app.time()),
 });
 
-/** Fills a server with three units, the PEOPLE in them (usernames as their keys) and a category. */
-export async function staffOffice(
+/** The office of a `roster`: `{ sessions, ops, logistics, sdm, category }`, all plain data. */
+export function officeOf(
   server,
+  { sessions, ...records },
   { language = 'id', accounts = storedAccounts(server) } = {},
 ) {
-  const admin = await accounts.firstAdmin();
-  const everyone = [admin];
+  const people = Object.entries(sessions).map(([name, session]) => [
+    name,
+    new Person(server.visitor.send, session),
+  ]);
+  const everyone = people.map(([, person]) => person);
+  const [admin] = everyone;
   const addUnit = (code, name = code, more) => admin.post('/admin/units', { code, name, ...more });
 
   async function addUser(username, role, unit, more) {
@@ -75,29 +80,28 @@ export async function staffOffice(
     for (const person of everyone) person.session = await accounts.renew(person);
   }
 
+  return { ...server, ...records, ...Object.fromEntries(people), addUnit, addUser, travelTo };
+}
+
+/** Fills a server with three units, the PEOPLE in them and a category. Gives their roster. */
+export async function hire(server, options = {}) {
+  const { accounts = storedAccounts(server) } = options;
+  const sessions = { admin: (await accounts.firstAdmin()).session };
+  const { admin, addUnit, addUser } = officeOf(server, { sessions }, options);
   const units = {};
   for (const [code, name] of Object.entries(UNITS)) units[code] = await addUnit(code, name);
-  const people = {};
   for (const [username, [code, role, full_name]] of Object.entries(PEOPLE)) {
     const title = role === 'head' ? { rank: 'Kombes Pol', post: `Kepala ${UNITS[code]}` } : {};
-    people[username] = await addUser(username, role, units[code], { full_name, ...title });
+    const person = await addUser(username, role, units[code], { full_name, ...title });
+    sessions[username] = person.session;
   }
   const category = await admin.post('/admin/categories', {
     code: 'OPS.1',
     name: 'Operasi kepolisian',
     retention_years: 5,
   });
-
-  return {
-    ...server,
-    ...people,
-    admin,
-    ops: units.OPS,
-    logistics: units.LOG,
-    sdm: units.SDM,
-    category,
-    addUnit,
-    addUser,
-    travelTo,
-  };
+  return { sessions, ops: units.OPS, logistics: units.LOG, sdm: units.SDM, category };
 }
+
+export const staffOffice = async (server, options) =>
+  officeOf(server, await hire(server, options), options);
