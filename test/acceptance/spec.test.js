@@ -7,9 +7,14 @@ import { expect, test } from './support/test.js';
 
 const SUBJECT = 'Dukungan kendaraan';
 
-async function activate(phone, username, code) {
-  await phone.tap('Punya kode aktivasi?');
+async function englishPhone(phoneOf) {
+  const phone = await phoneOf();
   await phone.tap('Bahasa: Indonesia');
+  return phone;
+}
+
+async function activate(phone, username, code) {
+  await phone.tap('Have an activation code?');
   await phone.type('Username or NRP', username);
   await phone.page.keyboard.press('Enter');
   await expect(phone.field('Activation code')).toBeFocused();
@@ -23,7 +28,7 @@ test('1. an admin creates units and users, who sign in and see their unit', asyn
   phoneOf,
 }) => {
   const first = { username: 'admin', full_name: 'Yusuf Hakim', email: 'admin@polda.example' };
-  const admin = await phoneOf();
+  const admin = await englishPhone(phoneOf);
   await activate(admin, 'admin', await appointAdmin(server.database, first, server.clock()));
 
   await admin.open('Create the work units');
@@ -45,6 +50,7 @@ test('1. an admin creates units and users, who sign in and see their unit', asyn
     ['00730202', 'Bambang Prakoso', 'Head', 'Biro Operasi (OPS)'],
     ['00900303', 'Rina Marlina', 'Clerk', 'Biro Logistik (LOG)'],
   ];
+  const phone = await englishPhone(phoneOf);
   for (const [username, name, role, unit] of people) {
     await admin.tap('Add a user');
     await admin.type('Full name', name);
@@ -60,13 +66,12 @@ test('1. an admin creates units and users, who sign in and see their unit', asyn
     await admin.tap('Cancel');
     await admin.tap('Done');
 
-    const phone = await phoneOf();
     await activate(phone, username, code);
     await phone.signOut();
     await phone.signIn(username);
     await phone.tab('Profile');
     for (const fact of [name, role, unit]) await phone.sees(fact);
-    await phone.page.close();
+    await phone.signOut();
   }
 });
 

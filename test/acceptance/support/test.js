@@ -1,21 +1,27 @@
 import { test as base, expect } from '@playwright/test';
-import { startServer } from '../../support/server.js';
+import { A_WORKDAY, startServer } from '../../support/server.js';
 import { staffOffice } from '../../support/staff.js';
 import { serveWebApp } from '../../support/web-build.js';
-import { Phone } from './phone.js';
+import { openDrawer } from './drawer.js';
 
 export { expect };
 
-export const test = base.extend({
-  /** Options for startServer. It is 10:00 in Jakarta, for server and phones alike. */
-  serverOptions: [{ at: '2024-02-14T03:00:00Z' }, { option: true }],
+/** The app at one `address` for all of a worker's tests, before whichever server `api` points at. */
+async function site({ browser }, use) {
+  const api = new URL('http://127.0.0.1');
+  const { address, close } = await serveWebApp(api);
+  await use({ api, address, drawer: openDrawer(browser, address) });
+  close();
+}
 
-  /** The real server on an empty database, with the app at `address`. */
-  async server({ serverOptions }, use) {
-    const server = await startServer(serverOptions);
-    const site = await serveWebApp(await server.app.listen({ host: '127.0.0.1', port: 0 }));
+export const test = base.extend({
+  site: [site, { scope: 'worker' }],
+
+  /** The real server on an empty database, with the app at `address`. Phones take its time. */
+  async server({ site }, use) {
+    const server = await startServer({ at: A_WORKDAY });
+    site.api.href = await server.app.listen({ host: '127.0.0.1', port: 0 });
     await use({ ...server, address: site.address });
-    site.close();
     await server.stop();
   },
 
@@ -25,31 +31,30 @@ export const test = base.extend({
    * `phoneOf(person)` is a new phone on which that person has signed in; with no one it shows Sign-in.
    * No phone may throw, or call any host but its server.
    */
-  async phoneOf({ browser, server, viewport }, use, testInfo) {
+  async phoneOf({ site: { drawer }, server, viewport }, use, testInfo) {
     const phones = [];
     const faults = [];
+    const onError = (fault) => faults.push(fault.error().stack ?? fault.error());
+    const onRequest = (request) =>
+      /^(?!blob:|data:)/.test(request.url()) &&
+      !request.url().startsWith(server.address) &&
+      faults.push(request.url());
+
     await use(async (person, { path = '/', prepare, ...options } = {}) => {
-      const context = await browser.newContext({ viewport, ...options });
-      await context.clock.setSystemTime(server.clock());
-      context.on('weberror', (fault) => faults.push(fault.error().stack ?? fault.error()));
-      context.on(
-        'request',
-        (request) =>
-          /^(?!blob:|data:)/.test(request.url()) &&
-          !request.url().startsWith(server.address) &&
-          faults.push(request.url()),
-      );
-      const phone = new Phone(await context.newPage());
+      const phone = await drawer.take(viewport, options);
       phones.push(phone);
+      await phone.context.clock.setSystemTime(server.clock());
+      phone.context.on('weberror', onError).on('request', onRequest);
       await prepare?.(phone);
       await phone.page.goto(server.address + path);
       if (person) await phone.signIn(person.username);
       return phone;
     });
-    for (const [place, { page, context }] of phones.entries()) {
-      if (testInfo.errors.length && !page.isClosed())
-        await page.screenshot({ path: testInfo.outputPath(`phone-${place}.png`) });
-      await context.close();
+    for (const [place, phone] of phones.entries()) {
+      if (testInfo.errors.length)
+        await phone.page.screenshot({ path: testInfo.outputPath(`phone-${place}.png`) });
+      phone.context.off('weberror', onError).off('request', onRequest);
+      await drawer.putBack(phone);
     }
     expect(faults).toEqual([]);
   },
