@@ -65,7 +65,7 @@ export function FailureNotice({ failure, onRetry }) {
     <Notice
       icon={refused ? 'lock-closed-outline' : 'cloud-offline-outline'}
       tone="warning"
-      title={failureText(failure)}
+      title={failureText(failure).replace('. ', '.\n')}
       hint={failure.code === 'no_access' && t('letter.noAccessHint')}
     >
       {!refused && <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}

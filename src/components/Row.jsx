@@ -55,7 +55,7 @@ export function PickRow({ role = 'checkbox', title, detail, chosen, onPress }) {
       className="min-h-12 shrink grow flex-row items-center gap-3 py-1 active:opacity-60"
     >
       <Icon name={MARKS[role][Number(chosen)]} tone={chosen ? 'accent' : 'soft'} size={24} />
-      <RowText title={title} detail={detail} />
+      <RowText title={title} detail={detail} lines={chosen ? undefined : 4} />
     </Pressable>
   );
 }

@@ -1,7 +1,9 @@
 import { isConfidential } from '@warkat/rules';
 import { useTranslation } from 'react-i18next';
 import { Remark } from '../../components/Notice';
+import { Setback } from '../../components/Setback';
 import { Words } from '../../components/Words';
+import { useOnline } from '../../context/ServicesContext';
 import { useDates } from '../../utils/useDates';
 import { dotted } from '../../utils/words';
 import { isMine, standingOf } from '../Letters/wording';
@@ -23,10 +25,12 @@ function OwnTask({ task }) {
 }
 
 /** What the user must know before reading the letter itself. */
-export function LetterRemarks({ letter, justRegistered }) {
+export function LetterRemarks({ letter, query, justRegistered }) {
   const { t } = useTranslation();
+  const online = useOnline();
   return (
     <>
+      <Setback query={query} />
       {justRegistered && (
         <Remark
           tone="accent"
@@ -37,7 +41,7 @@ export function LetterRemarks({ letter, justRegistered }) {
       {letter.return_note && (
         <Remark tone="warning" title={t('letter.returnNote')} text={letter.return_note} />
       )}
-      {letter.partial && (
+      {letter.partial && !online && (
         <Remark
           text={t(isConfidential(letter) ? 'letter.confidentialOffline' : 'letter.notSaved')}
         />

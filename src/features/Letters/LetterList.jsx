@@ -7,8 +7,10 @@ import {
   useChangeLetterMutation,
   useLettersInfiniteQuery,
 } from '../../services/Letters/lettersApi';
+import { useDates } from '../../utils/useDates';
 import { useFeedback } from '../../utils/useFeedback';
 import { useSaved } from '../Saved/useSaved';
+import { fromWiderList } from './fromWiderList';
 import { LetterRow } from './LetterRow';
 import { NothingFound } from './NothingFound';
 
@@ -16,12 +18,18 @@ import { NothingFound } from './NothingFound';
 function useLetterRows(params) {
   const { letters } = useAccount();
   const online = useOnline();
+  const { today } = useDates();
   const query = useLettersInfiniteQuery(params);
   const fetched = useRows(query);
   const asked = JSON.stringify(params);
   const readSaved = useCallback(() => letters.readList(JSON.parse(asked)), [letters, asked]);
   const saved = useSaved(readSaved, !fetched && (!params.q || !online));
-  return { query, rows: fetched ?? saved };
+  const readWider = useCallback(
+    () => fromWiderList(letters, JSON.parse(asked), today()),
+    [letters, asked, today],
+  );
+  const picked = useSaved(readWider, !fetched && !online);
+  return { query, rows: fetched ?? saved ?? picked };
 }
 
 /** The letters that `params` ask for. `empty` is `{ icon, title, hint }`, or false for no notice. */

@@ -38,7 +38,7 @@ export function TodayCard() {
             key={figure}
             role="button"
             onPress={() => navigation.navigate('TodayList', { figure })}
-            className={`pb-2 pl-1.5 pr-0.5 active:opacity-60 ${cell}`}
+            className={`px-1.5 pb-2 active:opacity-60 ${cell}`}
           >
             <Words look="display" tone="ink">
               {counts?.[figure] ?? '–'}

@@ -113,6 +113,14 @@ export function ImportScreen({ navigation, route }) {
               hint={t(`import.${kind}.about`)}
             />
           )}
+          {report?.needs.length > 0 && (
+            <Remark
+              tone="warning"
+              text={t('import.needs', {
+                names: report.needs.map((name) => t(`fields.${name}`)).join(', '),
+              })}
+            />
+          )}
           <ImportOptions kind={kind} form={form} report={report} />
           <Button
             label={t(file ? 'import.another' : 'import.choose')}

@@ -51,7 +51,7 @@ export function LetterScreen({ route, navigation }) {
   return (
     <Page title={t('letter.title')} tools={<LetterMenus letter={letter} run={run} />}>
       <PageBody actions={actions}>
-        <LetterRemarks letter={letter} justRegistered={justRegistered} />
+        <LetterRemarks letter={letter} query={query} justRegistered={justRegistered} />
         <HeadCard letter={letter} />
         <AttachmentsCard letter={letter} />
         <DispositionsCard letter={letter} run={run} />

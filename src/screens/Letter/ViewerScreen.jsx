@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Spinner } from '../../components/Icon';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PageBody } from '../../components/PageBody';
@@ -30,7 +31,11 @@ export function ViewerScreen({ route: { params } }) {
             <FailureNotice failure={failure} onRetry={file.retry} />
           ) : (
             <Notice icon="cloud-download-outline" title={t('viewer.loading')}>
-              <Progress label={t('viewer.loading')} fraction={file.fraction} />
+              {file.fraction ? (
+                <Progress label={t('viewer.loading')} fraction={file.fraction} />
+              ) : (
+                <Spinner />
+              )}
             </Notice>
           )}
         </PageBody>

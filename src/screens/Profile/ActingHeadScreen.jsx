@@ -10,7 +10,7 @@ import { Page } from '../../components/Page';
 import { PageBody } from '../../components/PageBody';
 import { RowText } from '../../components/Row';
 import { Setback } from '../../components/Setback';
-import { Pending } from '../../components/Skeletons';
+import { Skeletons } from '../../components/Skeletons';
 import { Words } from '../../components/Words';
 import { useConfirm } from '../../context/ConfirmContext';
 import {
@@ -69,9 +69,11 @@ export function ActingHeadScreen() {
         needsServer
         actions={<Button label={t('acting.name')} needsServer grow onPress={form.submit} />}
       >
-        {namings.data?.map((naming) => <NamingCard key={naming.id} naming={naming} />) ?? (
-          <Pending query={namings} cards={1} />
-        )}
+        {namings.data?.map((naming) => (
+          <NamingCard key={naming.id} naming={naming} />
+        ))}
+        {namings.isLoading && <Skeletons cards={1} />}
+        <Setback query={namings} />
         <Card>
           <Words tone="soft">{t('acting.about')}</Words>
           <Setback query={colleagues} />

@@ -1,7 +1,8 @@
 // Each screen and sheet while the server is slow, failing or out of reach.
 import { ccittPdf } from '../../support/scanner-pdfs.js';
+import { csv } from '../../support/spreadsheets.js';
 import { test } from '../support/test.js';
-import { NARROWEST, SERVER_FAULT, texts, walker } from '../support/walker.js';
+import { counted, NARROWEST, SERVER_FAULT, texts, walker } from '../support/walker.js';
 
 const { actions, common, errors, tabs } = texts;
 
@@ -82,4 +83,40 @@ test("an admin's lists", async ({ office, phoneOf }) => {
     () => phone.open(texts.counters.title),
     null,
   );
+});
+
+const answerEmpty = (phone, url) =>
+  phone.context.route(url, (route) => route.fulfill({ json: { items: [] } }));
+
+test("an admin's overview, empty log and import", async ({ office, phoneOf }) => {
+  const phone = await walker({ office, phoneOf }, office.admin);
+  await throughSetbacks(phone, 'overview', /overview/, () => phone.restart(), null);
+  await answerEmpty(phone, /admin\/log/);
+  await phone.visit(phone.open(texts.log.title), 'log-empty', texts.log.empty);
+
+  await phone.open(texts.users.title);
+  await phone.tap(texts.import.open);
+  const file = csv('NRP;Nama;Email;Peran', '001;Tono;tono@polda.example;staf');
+  const hand = (button) => () => phone.hand(texts.import[button], file);
+  await throughSetbacks(phone, 'import', /imports/, hand('choose'), hand('another'));
+  await phone.tap(counted(texts.import.take, 1));
+  await phone.stop('ask-import', texts.questions.import.message);
+  await phone.tap(texts.questions.import.action);
+  await phone.declines(phone.tap(common.done), 'leaveInvitations');
+});
+
+test('sheets with nothing to choose from', async ({ office, phoneOf }) => {
+  const letter = await office.logClerk.registerLetter();
+  const phone = await walker({ office, phoneOf }, office.logClerk);
+  await answerEmpty(phone, /api\/(categories|units)/);
+  await phone.open(letter.subject);
+  await phone.visit(
+    phone.tap(actions.archive),
+    'archiving-empty',
+    texts.categories.askAdmin,
+    phone.close,
+  );
+  await phone.tap(actions.reply);
+  await phone.open(texts.units.choose);
+  await phone.stop('units-choice-empty', texts.units.askAdmin);
 });
