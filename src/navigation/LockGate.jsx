@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ConfirmProvider } from '../context/ConfirmContext';
 import { useServices } from '../context/ServicesContext';
 import { LockScreen } from '../screens/Auth/LockScreen';
 import { useBackButton } from '../utils/useBackButton';
@@ -33,7 +34,10 @@ export function LockGate({ children }) {
       </View>
       {locked && (
         <View className="absolute inset-0">
-          <LockScreen />
+          {/* The app's own questions lie hidden beneath. */}
+          <ConfirmProvider>
+            <LockScreen />
+          </ConfirmProvider>
         </View>
       )}
     </>

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -23,12 +24,20 @@ export function InkPage({ title, failure, top, foot, children }) {
   const short = useIsShort();
   const side = short ? 52 : 84;
   useAnnouncement(failure && failureText(failure));
+  const scroller = useRef(null);
+  const failed = Boolean(failure);
+  // The keyboard may have pushed the head of the card, where the failure is told, out of sight.
+  useEffect(() => {
+    if (failed) scroller.current.scrollTo({ y: 0 });
+  }, [failed]);
+
   return (
     <View
       className="flex-1 bg-ink"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={FIELD_AND_BUTTON}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}

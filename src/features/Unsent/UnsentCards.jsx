@@ -125,8 +125,12 @@ function UnsentCard({ entry }) {
 const isUnsent = (incoming) => (entry) =>
   !isSpent(entry) && (incoming === undefined || isIncoming(entry) === incoming);
 
-export const useUnsent = (incoming) =>
+const useUnsent = (incoming) =>
   useSelector((state) => state.unsent.entries).filter(isUnsent(incoming));
+
+/** A receipt that only waits to be noted is for a letter that has arrived. */
+export const useUnsentCount = () =>
+  useUnsent().filter((entry) => !isSpent({ ...entry, receipt: null })).length;
 
 /** Unlike the work itself, this does not change at each keystroke in a form. */
 export const useHasUnsent = (incoming) =>

@@ -8,6 +8,7 @@ import { Spinner } from '../../components/Icon';
 import { Notice, Remark } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { OfflineReason, PageBody } from '../../components/PageBody';
+import { Setback } from '../../components/Setback';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useDevice } from '../../context/ServicesContext';
 import { ImportOptions } from '../../features/Import/ImportOptions';
@@ -15,6 +16,7 @@ import { ImportReport } from '../../features/Import/ImportReport';
 import { InvitationsCard } from '../../features/Import/InvitationsCard';
 import { FileLine } from '../../features/Letters/FileLine';
 import { useImportFileMutation } from '../../services/Admin/adminApi';
+import { isRefusal } from '../../services/Http/failure';
 import { useFeedback } from '../../utils/useFeedback';
 import { useSettled } from '../../utils/useSettled';
 
@@ -131,11 +133,12 @@ export function ImportScreen({ navigation, route }) {
           />
           <OfflineReason />
         </Card>
-        {previewed.error ? (
+        {previewed.error && isRefusal(previewed.error) ? (
           <Remark tone="danger" text={failureText(previewed.error)} />
         ) : (
-          report && <ImportReport report={report} />
+          <Setback query={previewed} onRetry={() => preview(previewed.originalArgs)} />
         )}
+        {report && !previewed.error && <ImportReport report={report} />}
       </PageBody>
     </Page>
   );

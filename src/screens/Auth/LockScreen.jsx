@@ -7,10 +7,12 @@ import { useForm } from '../../components/form/useForm';
 import { Words } from '../../components/Words';
 import { useAccount, usePreferences, useServices, useUser } from '../../context/ServicesContext';
 import { InkPage } from '../../features/Session/InkPage';
+import { useSignOut } from '../../features/Session/useSignOut';
 
 export function LockScreen() {
   const { t } = useTranslation();
-  const { device, signOut } = useServices();
+  const { device } = useServices();
+  const signOut = useSignOut();
   const { lock } = useAccount();
   const { sharedPhone } = usePreferences();
   const [phoneHasLock, setPhoneHasLock] = useState(false);

@@ -8,12 +8,12 @@ import { OfflineReason, PageBody } from '../../components/PageBody';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Words } from '../../components/Words';
-import { useConfirm } from '../../context/ConfirmContext';
-import { useServices, useUser } from '../../context/ServicesContext';
+import { useUser } from '../../context/ServicesContext';
 import { useCounts } from '../../features/Letters/useCounts';
 import { PasswordSheet } from '../../features/Profile/PasswordSheet';
 import { PreferencesCard } from '../../features/Profile/PreferencesCard';
-import { useUnsent } from '../../features/Unsent/UnsentCards';
+import { useSignOut } from '../../features/Session/useSignOut';
+import { useUnsentCount } from '../../features/Unsent/UnsentCards';
 import { dotted } from '../../utils/words';
 
 const initialsOf = (name) =>
@@ -63,16 +63,11 @@ function IdentityCard({ user }) {
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
-  const { signOut } = useServices();
-  const confirm = useConfirm();
+  const signOut = useSignOut();
   const flags = useCounts()?.log_flags;
-  const waiting = useUnsent().length;
+  const waiting = useUnsentCount();
   const [changingPassword, setChangingPassword] = useState(false);
   const to = (screen) => () => navigation.navigate(screen);
-
-  async function leave() {
-    if (await confirm(waiting ? 'signOutWithUnsent' : 'signOut', { n: waiting })) await signOut();
-  }
 
   return (
     <Page tab title={t('tabs.Profile')}>
@@ -127,7 +122,12 @@ export function ProfileScreen({ navigation }) {
           <OfflineReason />
         </Card>
         <PreferencesCard />
-        <Button label={t('profile.signOut')} icon="log-out-outline" look="danger" onPress={leave} />
+        <Button
+          label={t('profile.signOut')}
+          icon="log-out-outline"
+          look="danger"
+          onPress={signOut}
+        />
       </PageBody>
       {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
     </Page>

@@ -11,7 +11,7 @@ import { Words } from '../../components/Words';
 import { SAVED_DAYS, SAVED_FILE_BYTES, SAVED_TEXT_BYTES } from '../../constants/phone';
 import { useAccount } from '../../context/ServicesContext';
 import { FileLine } from '../../features/Letters/FileLine';
-import { UnsentCards, useUnsent } from '../../features/Unsent/UnsentCards';
+import { UnsentCards, useUnsentCount } from '../../features/Unsent/UnsentCards';
 import { sizeOfDownloads } from '../../services/Saved/downloads';
 import { fileSize } from '../../utils/words';
 
@@ -38,7 +38,7 @@ export function StorageScreen({ navigation }) {
   const { t } = useTranslation();
   const { shelf, letters, downloads } = useAccount();
   const kept = useSelector((state) => state.downloads);
-  const waiting = useUnsent().length;
+  const waiting = useUnsentCount();
   const [[count, size], setSaved] = useState([0, 0]);
   useEffect(
     () => void Promise.all([letters.count(), shelf.size()]).then(setSaved),

@@ -54,7 +54,6 @@ test('at the door, and in Profile', async ({ office, phoneOf }) => {
   await phone.goOffline();
   await phone.visit(null, 'password-offline', faults.required, phone.close);
   await phone.stop('profile-offline');
-  await phone.declines(phone.tap(texts.profile.signOut), 'signOut');
   await phone.tab(tabs.Outbox);
   await phone.visit(phone.tap(texts.agenda.title), 'agenda-offline', null, phone.close);
   await phone.tab(tabs.Archive);
@@ -65,6 +64,7 @@ test('at the door, and in Profile', async ({ office, phoneOf }) => {
   await phone.type(fields.password, 'salah');
   await phone.tap(texts.lock.unlock);
   await phone.stop('lock-wrong', faults.wrong_password);
+  await phone.declines(phone.tap(texts.profile.signOut), 'signOut');
   await admin.post(`/admin/users/${logHead.id}/end-sessions`);
   await phone.stop('sign-in-ended', errors.no_session);
   await phone.tap(texts.signIn.haveCode);

@@ -97,8 +97,8 @@ test("an admin's overview, empty log and import", async ({ office, phoneOf }) =>
   await phone.open(texts.users.title);
   await phone.tap(texts.import.open);
   const file = csv('NRP;Nama;Email;Peran', '001;Tono;tono@polda.example;staf');
-  const hand = (button) => () => phone.hand(texts.import[button], file);
-  await throughSetbacks(phone, 'import', /imports/, hand('choose'), hand('another'));
+  const hand = () => phone.hand(texts.import.choose, file);
+  await throughSetbacks(phone, 'import', /imports/, hand, () => phone.tap(common.retry));
   await phone.tap(counted(texts.import.take, 1));
   await phone.stop('ask-import', texts.questions.import.message);
   await phone.tap(texts.questions.import.action);

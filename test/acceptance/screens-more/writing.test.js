@@ -84,5 +84,6 @@ test('while writing', async ({ office, phoneOf }) => {
   await phone.tap(texts.files.retry);
   await phone.stop('outbox-uploading', /0%$/);
   await phone.tab(tabs.Profile);
+  await phone.sees(counted(texts.storage.waitingCount, 2));
   await phone.declines(phone.tap(texts.profile.signOut), 'signOutWithUnsent');
 });
