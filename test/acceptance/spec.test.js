@@ -148,6 +148,9 @@ test('7. a disposition is refused for yesterday, and reaches its staff member fo
   await head.tap('Add disposition');
   await head.tick('Agus Setiawan');
   await head.tick('Follow up');
+  await head.tap('Close');
+  await head.sees('Discard this?');
+  await head.tap('Cancel');
   await head.pickDate('Pick a date', '2024-02-13');
   await head.tap('Send disposition');
   await head.sees('Must be today or later');

@@ -29,6 +29,7 @@ function CountersForm({ unit, counters, onClose }) {
   return (
     <SheetBody
       needsServer
+      typed={form.dirty}
       actions={
         <Button label={t('common.save')} disabled={!form.dirty} needsServer onPress={form.submit} />
       }

@@ -55,7 +55,7 @@ export const DisposeSheet = sheetOf('actions.dispose', function DisposeForm({ on
   return (
     <SheetBody
       needsServer
-      typed={Boolean(form.values.own_words)}
+      typed={form.dirty}
       actions={<Button label={t('dispose.send')} needsServer onPress={form.submit} />}
     >
       <RecipientChips form={form} />

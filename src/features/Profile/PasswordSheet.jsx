@@ -23,6 +23,7 @@ export const PasswordSheet = sheetOf('profile.password', function PasswordForm({
   return (
     <SheetBody
       needsServer
+      typed={form.dirty}
       actions={<Button label={t('common.save')} needsServer onPress={form.submit} />}
     >
       <PasswordField form={form} name="current_password" next="password" />

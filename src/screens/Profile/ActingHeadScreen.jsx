@@ -20,6 +20,7 @@ import {
 } from '../../services/Account/accountApi';
 import { useColleaguesQuery } from '../../services/Directory/directoryApi';
 import { useDates } from '../../utils/useDates';
+import { useLeaveGuard } from '../../utils/useLeaveGuard';
 import { dotted } from '../../utils/words';
 
 function NamingCard({ naming }) {
@@ -59,6 +60,7 @@ export function ActingHeadScreen() {
       form.resetForm();
     },
   });
+  useLeaveGuard(form.unsaved);
   const candidates = (colleagues.data ?? [])
     .filter(({ role }) => role !== 'head')
     .map(({ id, full_name, post }) => ({ value: id, label: dotted(full_name, post) }));
