@@ -2,7 +2,7 @@ import { GIVEN_STATUSES } from '@warkat/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardButton, Dashes } from '../../components/Card';
-import { FilterChips } from '../../components/Chip';
+import { FilterChips } from '../../components/list/FilterChips';
 import { PagedList } from '../../components/list/PagedList';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';

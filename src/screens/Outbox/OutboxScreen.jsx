@@ -1,7 +1,7 @@
 import { OUTBOX_STATES, writesLetters } from '@warkat/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips } from '../../components/Chip';
+import { FilterChips } from '../../components/list/FilterChips';
 import { AddButton } from '../../components/list/AddButton';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
