@@ -1,5 +1,6 @@
 import { DAY } from '@warkat/rules';
 import { describe, expect, test } from 'vitest';
+import { fromWiderList } from '../../src/features/Letters/fromWiderList.js';
 import { somePdf } from '../support/files.js';
 import { eventually, until } from '../support/headless-phone.js';
 import { phoneOffice, turnClock } from '../support/phone-office.js';
@@ -274,4 +275,30 @@ test('no text, file, search or password ever lies readable on the phone', async 
   for (const bytes of [asWritten, ...decoded])
     for (const text of [MARKER, MARKER.toLowerCase(), password, PASSWORD])
       expect(bytes.includes(text), text).toBe(false);
+});
+
+test('a list that was never opened is picked from a wider one, as the server would give it', async () => {
+  const { clerk, head } = await office.newUnit();
+  const today = office.app.time().today;
+  await clerk.draftLetter();
+  await clerk.submitLetter({ to: [office.ops] });
+  const task = async (due_date) =>
+    head.dispose(await clerk.registerLetter(), { people: [clerk], due_date });
+  const [done, due] = [await task(), await task(today), await task()];
+  await clerk.finish(done, done.dispositions[0]);
+  const { letters } = (await office.phoneOf(clerk)).account;
+  const picked = async (query, day = today) =>
+    (await fromWiderList(letters, query, day))?.map(({ id }) => id);
+
+  for (const query of [
+    { box: 'outbox', state: 'draft' },
+    { box: 'outbox', state: 'awaiting_approval' },
+    { box: 'inbox', filter: 'open_tasks' },
+  ])
+    expect(await picked(query)).toEqual((await clerk.all('/letters', query)).map(({ id }) => id));
+  const overdue = { box: 'inbox', filter: 'overdue' };
+  expect([await picked(overdue), await picked(overdue, '2999-01-01')]).toEqual([
+    undefined,
+    [due.id],
+  ]);
 });
