@@ -17,12 +17,13 @@ const BADGES = { Inbox: 'unread', Profile: 'log_flags' };
 function Tab({ name, active, badge, crowded, onPress }) {
   const { t } = useTranslation();
   const tone = active ? 'green' : 'on-ink-soft';
+  const n = badge > 999 ? '999+' : badge;
   const label = t(`tabs.${name}`);
   return (
     <Pressable
       role="tab"
       aria-selected={active}
-      aria-label={badge ? `${label}, ${t(`tabs.${BADGES[name]}`, { n: badge })}` : label}
+      aria-label={badge ? `${label}, ${t(`tabs.${BADGES[name]}`, { n })}` : label}
       onPress={onPress}
       className={`min-h-16 items-center justify-center gap-1 py-2 active:opacity-60 ${crowded ? 'flex-auto' : 'flex-1'}`}
     >
@@ -33,7 +34,7 @@ function Tab({ name, active, badge, crowded, onPress }) {
       {badge > 0 && (
         <View className="absolute left-1/2 top-1 ml-1 min-w-5 items-center rounded-full bg-badge px-1.5 py-0.5">
           <Words look="tag" tone="on-ink" maxFontSizeMultiplier={1.2}>
-            {badge > 999 ? '999+' : badge}
+            {n}
           </Words>
         </View>
       )}

@@ -26,6 +26,8 @@ export function TodayCard() {
   const cell = useHasLargeText() ? 'w-1/2' : 'flex-1';
   const leading = role === 'head' || acting;
   const outgoing = leading ? 'awaiting_approval' : role === 'clerk' && 'returned_to_me';
+  const figures = ['today', outgoing, 'open_tasks', 'overdue'].filter(Boolean);
+  const look = figures.some((figure) => counts?.[figure] > 999) ? 'title' : 'display';
 
   return (
     <View className="rounded-3xl bg-green px-2.5 pb-1.5 pt-3.5">
@@ -33,14 +35,14 @@ export function TodayCard() {
         {dotted(t('today.title'), acting && t('acting.now'))}
       </Words>
       <View className="flex-row flex-wrap">
-        {['today', outgoing, 'open_tasks', 'overdue'].filter(Boolean).map((figure) => (
+        {figures.map((figure) => (
           <Pressable
             key={figure}
             role="button"
             onPress={() => navigation.navigate('TodayList', { figure })}
             className={`px-1.5 pb-2 active:opacity-60 ${cell}`}
           >
-            <Words look="display" tone="ink">
+            <Words look={look} tone="ink">
               {counts?.[figure] ?? '–'}
             </Words>
             <Words look="caption" tone="ink">
