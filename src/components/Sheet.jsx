@@ -109,7 +109,6 @@ export function SheetBody({
         }
         onContentSizeChange={() => revealField(scroller.current, room.current)}
         className="shrink grow-0"
-
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       >

@@ -88,7 +88,6 @@ export const UnitsField = control(function UnitsField({ form, name, optional }) 
       icon="business-outline"
       text={fewNames(names, t)}
       prompt={t('units.choose')}
-
       onOpen={() => setOpen(true)}
     >
       {open && (
